@@ -18,7 +18,7 @@ export interface LookalikeRows {
 export interface ContentArticle {
   code: CulpritCode;
   title: string;
-  category: 'Bite' | 'Sting' | 'Bite or sting' | 'Rash' | 'No match';
+  category: 'Bite' | 'Sting' | 'Rash' | 'No match';
   /** Completes the sentence "It looks most like …". */
   markName: string;
   /** At most 70 characters. */

@@ -1,0 +1,11 @@
+export const AAD = 'American Academy of Dermatology';
+export const ASCIA = 'Australasian Society of Clinical Immunology and Allergy';
+export const AUSTRALIAN_RED_CROSS = 'Australian Red Cross';
+export const AVRU = 'Australian Venom Research Unit';
+export const CDC = 'CDC';
+export const IDSA = 'Infectious Diseases Society of America';
+export const MEDLINE_PLUS = 'MedlinePlus';
+export const NHS = 'NHS';
+export const NICE = 'NICE';
+export const OSHA = 'OSHA';
+export const SINGAPORE_MOH = 'Singapore Ministry of Health';
