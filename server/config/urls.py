@@ -1,0 +1,27 @@
+from channels.security.websocket import WebsocketDenier
+from django.urls import path, re_path, register_converter
+from django.urls.converters import UUIDConverter
+
+from scans.consumers import ScanEventsConsumer
+from scans.views import HealthView, ScanCollectionView, ScanView
+
+
+class CaseInsensitiveUUIDConverter(UUIDConverter):
+    regex = UUIDConverter.regex.replace("a-f", "a-fA-F")
+
+
+register_converter(CaseInsensitiveUUIDConverter, "any_case_uuid")
+
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("v1/scans", ScanCollectionView.as_view()),
+    path("v1/scans/<any_case_uuid:pk>", ScanView.as_view()),
+]
+websocket_urlpatterns = [
+    path("v1/scans/<any_case_uuid:pk>/events", ScanEventsConsumer.as_asgi()),
+    re_path("", WebsocketDenier.as_asgi()),
+]
+
+handler400 = "scans.error_responses.handle_bad_request"
+handler404 = "scans.error_responses.handle_not_found"
+handler500 = "scans.error_responses.handle_server_error"

@@ -1,0 +1,66 @@
+import time
+from argparse import ArgumentParser
+from threading import Thread
+from typing import Any
+
+import psycopg
+import uvicorn
+from django.conf import settings
+from django.core.management import BaseCommand, CommandError, call_command
+from django.db import connection
+from psycopg import sql
+
+from classifier.analyzer import load_analyzer
+from scans import tasks
+
+
+class Command(BaseCommand):
+    help = "Creates and migrates the database, then serves the API and runs the clean-up."
+
+    def add_arguments(self, parser: ArgumentParser) -> None:
+        parser.add_argument("--host", default="0.0.0.0", help="default: all interfaces")
+        parser.add_argument("--port", type=int, default=8000)
+
+    def handle(self, *args: Any, host: str, port: int, **options: Any) -> None:
+        create_missing_database()
+        call_command("migrate", verbosity=0)
+        connection.close()
+        load_analyzer()
+        Thread(target=run_periodic_cleanup, daemon=True).start()
+        uvicorn.run(
+            "config.asgi:application",
+            host=host,
+            port=port,
+            lifespan="off",
+            proxy_headers=False,
+            timeout_graceful_shutdown=2,
+        )
+
+
+def create_missing_database() -> None:
+    parameters = connection.get_connection_params()
+    try:
+        psycopg.connect(**parameters).close()
+    except psycopg.OperationalError:
+        # A failed connection carries no SQLSTATE, so only an attempt tells if the database exists.
+        create_database(parameters)
+
+
+def create_database(parameters: dict[str, Any]) -> None:
+    name = parameters["dbname"]
+    try:
+        with psycopg.connect(**{**parameters, "dbname": "postgres"}, autocommit=True) as postgres:
+            postgres.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+    except psycopg.Error as error:
+        reason = str(error).splitlines()[0]
+        raise CommandError(
+            f'Cannot open database "{name}". Start PostgreSQL or set DATABASE_URL in .env ({reason})'
+        ) from error
+
+
+def run_periodic_cleanup() -> None:
+    while True:
+        # `apply` logs a failure instead of raising it, so the loop outlasts an outage.
+        tasks.delete_expired_scans.apply()
+        connection.close()
+        time.sleep(settings.CLEANUP_INTERVAL_SECONDS)

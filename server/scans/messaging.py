@@ -1,0 +1,56 @@
+"""Messages on the channel layer: stages for the app, and a task's reply to its request."""
+
+import asyncio
+from collections.abc import Callable
+from contextlib import suppress
+from uuid import UUID
+
+from asgiref.sync import async_to_sync, sync_to_async
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import BaseChannelLayer, channel_layers
+
+from scans.choices import ScanStage
+
+
+def get_layer() -> BaseChannelLayer:
+    return channel_layers[DEFAULT_CHANNEL_LAYER]
+
+
+def get_group_name(scan_id: UUID) -> str:
+    return f"scan.{scan_id}"
+
+
+def publish_stage(scan_id: UUID, stage: ScanStage) -> None:
+    message = {"type": "send.stage", "stage": stage.value}
+    async_to_sync(get_layer().group_send)(get_group_name(scan_id), message)
+
+
+def send_reply(reply_channel: str) -> None:
+    async_to_sync(get_layer().send)(reply_channel, {"type": "task.finished"})
+
+
+def wait_for_reply(start_task: Callable[[str], object], timeout_seconds: float) -> None:
+    """Calls `start_task(reply_channel)`; returns at its reply or after `timeout_seconds`."""
+    async_to_sync(_wait_for_reply)(start_task, timeout_seconds)
+
+
+async def _wait_for_reply(start_task: Callable[[str], object], timeout_seconds: float) -> None:
+    deadline = asyncio.get_running_loop().time() + timeout_seconds
+    layer = get_layer()
+    reply_channel = await layer.new_channel()
+    has_reply = asyncio.Event()
+
+    # A layer releases a channel only when a pending `receive` is cancelled, hence the loop.
+    async def receive_replies() -> None:
+        while True:
+            await layer.receive(reply_channel)
+            has_reply.set()
+
+    receiver = asyncio.create_task(receive_replies())
+    try:
+        await sync_to_async(start_task)(reply_channel)
+        with suppress(TimeoutError):
+            async with asyncio.timeout_at(deadline):
+                await has_reply.wait()
+    finally:
+        receiver.cancel()

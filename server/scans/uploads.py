@@ -1,0 +1,64 @@
+"""Turns an untrusted upload into the one form that is stored and analysed."""
+
+from io import BytesIO
+
+from django.conf import settings
+from PIL import Image, ImageOps, UnidentifiedImageError
+
+from scans.errors import ImageTooLargeError, InvalidImageError
+
+# Pillow's JPEG plugin also opens multi-picture files, at their first picture.
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PIXEL_COUNT = 50_000_000
+MAX_EDGE_PX = 1024
+# Just under MAX_EDGE_PX, so that libjpeg decodes a 12-megapixel photo (4000 px) at 1/4 scale.
+MIN_DRAFT_EDGE_PX = 1000
+# Halves the quantisation steps of the app's quality 80, so re-encoding adds almost no error.
+JPEG_QUALITY = 90
+
+
+def normalize_upload(upload: bytes) -> bytes:
+    """Returns `upload` as an upright RGB JPEG of at most MAX_EDGE_PX, without metadata."""
+    image = _decode_upload(upload)
+    # Pillow would copy the comment in `info` to the new file.
+    image.info.clear()
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
+
+
+def _decode_upload(upload: bytes) -> Image.Image:
+    if not upload:
+        raise InvalidImageError("image is empty")
+    if len(upload) > settings.MAX_IMAGE_BYTES:
+        raise ImageTooLargeError(
+            f"image must be at most {settings.MAX_IMAGE_BYTES} bytes, got {len(upload)}"
+        )
+    try:
+        return _decode_pixels(Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS))
+    except UnidentifiedImageError as error:
+        raise InvalidImageError("image is not a JPEG, PNG or WebP file") from error
+    except Image.DecompressionBombError as error:
+        raise ImageTooLargeError(f"image must have at most {MAX_PIXEL_COUNT} pixels") from error
+    # Pillow's parsers report damage as OSError, SyntaxError, ValueError, struct.error and more.
+    except Exception as error:
+        raise InvalidImageError("image is truncated or corrupt") from error
+
+
+def _decode_pixels(image: Image.Image) -> Image.Image:
+    if image.width * image.height > MAX_PIXEL_COUNT:
+        raise Image.DecompressionBombError
+    scale = MIN_DRAFT_EDGE_PX / max(image.size)
+    image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+    image.load()
+    image = _convert_to_rgb(image)
+    image.thumbnail((MAX_EDGE_PX, MAX_EDGE_PX))
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # `convert` clips 16-bit samples instead of scaling them.
+        image = image.point(lambda sample: sample / 257)
+    return image if image.mode == "RGB" else image.convert("RGB")
