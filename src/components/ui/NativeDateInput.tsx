@@ -4,13 +4,15 @@ import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { RADII, SIZES } from '@/constants/layout';
-import { TEXT_STYLES } from '@/constants/typography';
 import { getCalendarDate } from '@/domain/calendarDate';
 import { useTheme } from '@/hooks/useTheme';
 import type { DateInputProps } from '@/types/services';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** The picker keeps the time of `value`, and no daylight-saving change moves noon to another day. */
 const NOON_HOUR = 12;
@@ -40,37 +42,30 @@ export function NativeDateInput({
         accessibilityLabel={label}
         accentColor={colors.teal}
         themeVariant={colorScheme}
-        style={styles.touchTarget}
+        style={styles.picker}
       />
     );
   }
 
   const formattedDate = pickerProps.value.toLocaleDateString(undefined, { dateStyle: 'medium' });
   return (
-    <Pressable
-      accessibilityRole="button"
-      accessibilityLabel={label}
-      accessibilityValue={{ text: formattedDate }}
+    <Touchable
+      aria-label={label}
+      aria-valuetext={formattedDate}
       onPress={() => DateTimePickerAndroid.open(pickerProps)}
-      android_ripple={{ color: colors.border, foreground: true }}
-      style={[
-        styles.touchTarget,
-        styles.button,
-        { backgroundColor: colors.inset, borderColor: colors.controlBorder },
-      ]}
+      style={[styles.button, { backgroundColor: colors.inset, borderColor: colors.controlBorder }]}
     >
-      <Text style={[TEXT_STYLES.body, { color: colors.text }]}>{formattedDate}</Text>
-    </Pressable>
+      <Text weight="bold">{formattedDate}</Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: SIZES.touchTarget },
+  picker: { minHeight: SIZES.touchTarget },
   button: {
     justifyContent: 'center',
     paddingHorizontal: 12,
     borderWidth: 1,
     borderRadius: RADII.tile,
-    overflow: 'hidden',
   },
 });
