@@ -34,23 +34,26 @@ function listEntries(directory: Directory): (File | Directory)[] {
 }
 
 /** UIKit's pickers copy the uncropped original to the app's tmp directory, which `Paths` omits. */
-function listIosTmpEntries(): (File | Directory)[] {
+async function deleteIosTmpEntries(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
   // Expo Go's cache directory is nested below Library/Caches, and an app's own is not.
   const tmpDirectory = new Directory(Paths.cache.uri.replace(/\/Library\/Caches\/.*$/, '/tmp'));
-  return listEntries(tmpDirectory).filter(({ name }) => IOS_TMP_ENTRY_PATTERN.test(name));
+  const entries = listEntries(tmpDirectory).filter(({ name }) => IOS_TMP_ENTRY_PATTERN.test(name));
+  // iOS creates and eventually purges these, so one that it has locked must not fail every scan.
+  await Promise.allSettled(entries.map(deleteIfExists));
 }
 
-/** Attempts every deletion, and then rejects if one failed. */
+/** Attempts every deletion, and then rejects if one in the cache directory failed. */
 export async function deleteTemporaryFiles(retainedUri?: string): Promise<void> {
-  const entries = [
-    ...CACHE_DIRECTORY_NAMES.flatMap((name) => listEntries(new Directory(Paths.cache, name))),
-    ...(Platform.OS === 'ios' ? listIosTmpEntries() : []),
-  ];
+  const entries = CACHE_DIRECTORY_NAMES.flatMap((name) =>
+    listEntries(new Directory(Paths.cache, name)),
+  );
   // File names are UUIDs. URIs cannot be compared, because iOS lists /var as /private/var.
   const retainedName = retainedUri && Paths.basename(retainedUri);
 
   await Promise.all([
     ...entries.filter(({ name }) => name !== retainedName).map(deleteIfExists),
+    deleteIosTmpEntries(),
     Image.clearDiskCache(),
   ]);
 }

@@ -8,6 +8,12 @@ import { deleteAllFiles, listFileUris, writeFile } from './mockFileSystem';
 
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 
+function failNextDeletion() {
+  jest.spyOn(File.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('EPERM');
+  });
+}
+
 beforeEach(() => deleteAllFiles(Paths.cache));
 
 test.each(['Camera/a.jpg', 'ImagePicker/a.heic', 'ImageManipulator/a.jpg', 'Print/a.pdf'])(
@@ -47,9 +53,7 @@ test('clears the disk cache of expo-image', async () => {
 test('deletes the other files before it reports a failed deletion', async () => {
   const lockedFile = await writeFile(Paths.cache, 'Camera/locked.jpg');
   await writeFile(Paths.cache, 'Print/report.pdf');
-  jest.spyOn(File.prototype, 'delete').mockImplementationOnce(() => {
-    throw new Error('EPERM');
-  });
+  failNextDeletion();
 
   await expect(deleteTemporaryFiles()).rejects.toThrow('EPERM');
 
@@ -89,4 +93,11 @@ describe.each([
       expect(file.exists).toBe(true);
     },
   );
+
+  test('succeeds when iOS has locked a file in tmp', async () => {
+    await writeFile(containerUri, 'tmp/locked.jpeg');
+    failNextDeletion();
+
+    await expect(deleteTemporaryFiles()).resolves.toBeUndefined();
+  });
 });
