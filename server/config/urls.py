@@ -1,3 +1,5 @@
+from typing import Any
+
 from channels.security.websocket import WebsocketDenier
 from django.urls import path, re_path, register_converter
 from django.urls.converters import UUIDConverter
@@ -17,9 +19,10 @@ urlpatterns = [
     path("v1/scans", ScanCollectionView.as_view()),
     path("v1/scans/<any_case_uuid:pk>", ScanView.as_view()),
 ]
-websocket_urlpatterns = [
-    path("v1/scans/<any_case_uuid:pk>/events", ScanEventsConsumer.as_asgi()),
-    re_path("", WebsocketDenier.as_asgi()),
+# Channels reuses Django's URL functions, whose stubs accept only HTTP views.
+websocket_urlpatterns: list[Any] = [
+    path("v1/scans/<any_case_uuid:pk>/events", ScanEventsConsumer.as_asgi()),  # type: ignore[arg-type]
+    re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
 ]
 
 handler400 = "scans.error_responses.handle_bad_request"

@@ -1,17 +1,16 @@
 """Refuses a request body from its headers, before Django buffers it."""
 
-from collections.abc import Mapping
+from collections.abc import Awaitable, Callable, Mapping
+from typing import Any
 
-from asgiref.typing import (
-    ASGI3Application,
-    ASGIReceiveCallable,
-    ASGIReceiveEvent,
-    ASGISendCallable,
-    HTTPScope,
-)
 from django.conf import settings
+from django.core.handlers.asgi import ASGIHandler
 
 from scans.errors import ImageTooLargeError, LengthRequiredError, ScanError
+
+Event = Mapping[str, Any]
+Receive = Callable[[], Awaitable[Event]]
+Send = Callable[[Event], Awaitable[None]]
 
 
 def validate_body_length(headers: Mapping[str, str]) -> None:
@@ -32,12 +31,10 @@ class BodyLimitMiddleware:
     repeats the validation, so the error passes through Django's middleware like any other.
     """
 
-    def __init__(self, application: ASGI3Application) -> None:
+    def __init__(self, application: ASGIHandler) -> None:
         self.application = application
 
-    async def __call__(
-        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
-    ) -> None:
+    async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
         headers = {
             name.decode("latin-1"): value.decode("latin-1") for name, value in scope["headers"]
         }
@@ -48,10 +45,10 @@ class BodyLimitMiddleware:
         await self.application(scope, receive, send)
 
 
-def _discard_body(receive: ASGIReceiveCallable) -> ASGIReceiveCallable:
+def _discard_body(receive: Receive) -> Receive:
     has_ended_body = False
 
-    async def receive_without_body() -> ASGIReceiveEvent:
+    async def receive_without_body() -> Event:
         nonlocal has_ended_body
         if not has_ended_body:
             has_ended_body = True

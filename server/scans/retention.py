@@ -16,7 +16,6 @@ logger = logging.getLogger(__name__)
 # and two clean-up intervals must stay below 24 hours.
 SCAN_LIFETIME = timedelta(hours=23)
 DELETION_LIFETIME = timedelta(minutes=30)
-MAX_CLEANUP_INTERVAL = timedelta(minutes=10)
 OVERDUE_DELAY = timedelta(minutes=20)
 BATCH_SIZE = 200
 

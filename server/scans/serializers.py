@@ -37,7 +37,8 @@ class ScanRequestSerializer(serializers.Serializer[None]):
     def to_internal_value(self, data: QueryDict) -> Any:
         # REST framework ignores unknown fields, so `symptoms[]` would lose an emergency symptom.
         errors = {}
-        for name, values in data.lists():
+        for name in data:
+            values = data.getlist(name)
             if name not in self.fields:
                 message = f"Unknown field, expected one of {', '.join(self.fields)}."
                 errors[name] = [ErrorDetail(message, ErrorCode.UNKNOWN_FIELD)]

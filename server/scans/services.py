@@ -32,11 +32,12 @@ def submit_scan(*, scan_id: UUID, customer_id: UUID, upload: bytes, answers: Ans
         with _acquire_capacity(decode_semaphore, DECODE_QUEUE_TIMEOUT_SECONDS):
             jpeg = normalize_upload(upload)
         scan = _get_or_create_scan(scan_id, customer_id, upload, answers)
-        _release_database_connection()
+        # Returns the connection to the pool, so that no request holds one while it waits.
+        connection.close()
         messaging.publish_stage(scan_id, ScanStage.RECEIVED)
         if scan.analysis is None:
             scan = _store_and_analyze(scan_id, jpeg, deadline)
-            _release_database_connection()
+            connection.close()
         messaging.publish_stage(scan_id, ScanStage.DONE)
         return scan
 
@@ -49,7 +50,7 @@ def delete_scan(scan_id: UUID) -> None:
         update_fields=["created_at"],
     )
     Scan.objects.filter(id=scan_id).delete()
-    _release_database_connection()
+    connection.close()
     tasks.delete_image_or_schedule_retry(scan_id)
 
 
@@ -101,9 +102,3 @@ def _wait_for_analysis(scan_id: UUID, timeout_seconds: float) -> Scan:
     if scan.analysis is None:
         raise UnavailableError("analysis failed or timed out")
     return scan
-
-
-def _release_database_connection() -> None:
-    """Returns the connection to the pool, so that no request holds one while it waits."""
-    if not connection.in_atomic_block:
-        connection.close()

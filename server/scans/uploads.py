@@ -48,17 +48,23 @@ def _decode_upload(upload: bytes) -> Image.Image:
 def _decode_pixels(image: Image.Image) -> Image.Image:
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise Image.DecompressionBombError
-    scale = MIN_DRAFT_EDGE_PX / max(image.size)
-    image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+    image.draft("RGB", _limit_size(image.size, MIN_DRAFT_EDGE_PX))
     image.load()
-    image = _convert_to_rgb(image)
-    image.thumbnail((MAX_EDGE_PX, MAX_EDGE_PX))
     ImageOps.exif_transpose(image, in_place=True)
-    return image
+    return _convert_to_rgb(image).resize(_limit_size(image.size, MAX_EDGE_PX), reducing_gap=2)
+
+
+def _limit_size(size: tuple[int, int], max_edge_px: int) -> tuple[int, int]:
+    long_edge_px = max(*size, max_edge_px)
+    width, height = (max(1, edge_px * max_edge_px // long_edge_px) for edge_px in size)
+    return width, height
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
         # `convert` clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 257)
+    if image.has_transparency_data:
+        # `convert` would reveal the pixels of an area that the user erased.
+        image = Image.alpha_composite(Image.new("RGBA", image.size, "gray"), image.convert("RGBA"))
     return image if image.mode == "RGB" else image.convert("RGB")

@@ -1,5 +1,7 @@
 """Settings that every environment shares. docs/server.md describes each variable."""
 
+from django.core.exceptions import ImproperlyConfigured
+
 from config.settings.environment import env
 
 # Django's debug pages would show uploads and symptoms, so they are off in development too.
@@ -17,9 +19,18 @@ FILE_UPLOAD_MAX_MEMORY_SIZE = MAX_REQUEST_BYTES
 DATA_UPLOAD_MAX_NUMBER_FIELDS = 100
 
 # The app gives up after 30 s and expects an answer within 25 s.
-SCAN_TIMEOUT_SECONDS = 20.0
+SCAN_TIMEOUT_SECONDS = 20
 MAX_CONCURRENT_SCANS = env.int("MAX_CONCURRENT_SCANS", default=48)
+
+# A longer interval could keep an image for more than 24 hours; see `scans.retention`.
+MAX_CLEANUP_INTERVAL_SECONDS = 600
 CLEANUP_INTERVAL_SECONDS = env.int("CLEANUP_INTERVAL_SECONDS", default=300)
+if not 1 <= CLEANUP_INTERVAL_SECONDS <= MAX_CLEANUP_INTERVAL_SECONDS:
+    raise ImproperlyConfigured(
+        f"CLEANUP_INTERVAL_SECONDS must be between 1 and {MAX_CLEANUP_INTERVAL_SECONDS}, "
+        f"got {CLEANUP_INTERVAL_SECONDS}"
+    )
+
 SCAN_RATE_LIMIT_PER_CUSTOMER = env.str("SCAN_RATE_LIMIT_PER_CUSTOMER", default="60/hour")
 SCAN_RATE_LIMIT_PER_IP = env.str("SCAN_RATE_LIMIT_PER_IP", default="1200/hour")
 DELETE_RATE_LIMIT_PER_IP = env.str("DELETE_RATE_LIMIT_PER_IP", default="6000/hour")

@@ -2,7 +2,12 @@
 
 from config.settings.base import *  # noqa: F403
 from config.settings.base import INSTALLED_APPS
-from config.settings.environment import SERVER_DIRECTORY, build_database_settings, env
+from config.settings.environment import (
+    SERVER_DIRECTORY,
+    build_database_settings,
+    env,
+    get_development_database_url,
+)
 
 SECRET_KEY = "development-only"
 # A phone reaches this server by whichever LAN address the computer has.
@@ -13,9 +18,7 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware"]
 CORS_ALLOW_ALL_ORIGINS = True
 CORS_EXPOSE_HEADERS = ["Retry-After"]
 
-DATABASES = {
-    "default": build_database_settings(env.str("DATABASE_URL", default="postgres:///weltwise"))
-}
+DATABASES = {"default": build_database_settings(get_development_database_url())}
 STORAGES = {
     "default": {
         "BACKEND": "scans.storages.LocalImageStorage",

@@ -12,6 +12,12 @@ env = environ.Env()
 env.read_env(SERVER_DIRECTORY.parent / ".env")
 
 
+def get_development_database_url() -> str:
+    """The default has no host, so libpq uses the local server's socket and the user's name."""
+    database_url: str = env.str("DATABASE_URL", default="postgres:///weltwise")
+    return database_url
+
+
 def build_database_settings(database_url: str) -> dict[str, Any]:
     database: dict[str, Any] = env.db_url_config(database_url)
     database["CONN_HEALTH_CHECKS"] = True

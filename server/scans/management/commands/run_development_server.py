@@ -54,7 +54,7 @@ def create_database(parameters: dict[str, Any]) -> None:
     except psycopg.Error as error:
         reason = str(error).splitlines()[0]
         raise CommandError(
-            f'Cannot open database "{name}". Start PostgreSQL or set DATABASE_URL in .env ({reason})'
+            f"Cannot open database {name}: start PostgreSQL or set DATABASE_URL in .env ({reason})"
         ) from error
 
 

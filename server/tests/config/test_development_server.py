@@ -1,0 +1,102 @@
+import os
+import signal
+import subprocess
+import sys
+from contextlib import contextmanager
+from types import SimpleNamespace
+
+import psycopg
+import pytest
+
+from config.settings.environment import SERVER_DIRECTORY
+from tests.photos import BITE_PHOTO
+from topology.api_client import ApiClient
+from topology.database import create_temporary_database
+from topology.processes import (
+    LOOPBACK_ADDRESS,
+    ManagedProcess,
+    find_free_ports,
+    wait_until,
+)
+
+
+def build_command(port):
+    arguments = f"--host={LOOPBACK_ADDRESS} --port={port} --settings=config.settings.development"
+    return [sys.executable, "manage.py", "run_development_server", *arguments.split()]
+
+
+@contextmanager
+def run_server_without_database(directory):
+    [port] = find_free_ports(1)
+    with create_temporary_database() as database, ApiClient(port) as client:
+        with psycopg.connect(database.url, dbname="postgres", autocommit=True) as connection:
+            connection.execute(f"DROP DATABASE {database.name}")
+        variables = {
+            "CLEANUP_INTERVAL_SECONDS": "1",
+            "DATABASE_URL": database.url,
+            "MEDIA_ROOT": str(directory),
+        }
+        process = ManagedProcess(build_command(port), os.environ | variables, directory / "log")
+        process.start()
+        try:
+            wait_until(client.is_ready, "GET /health succeeds")
+            yield SimpleNamespace(
+                client=client, database=database, directory=directory, process=process
+            )
+        finally:
+            process.kill()
+
+
+@pytest.fixture(scope="module")
+def server(tmp_path_factory):
+    with run_server_without_database(tmp_path_factory.mktemp("server")) as server:
+        yield server
+
+
+def test_server_creates_its_database_and_analyses_a_photo(server):
+    assert server.client.post_scan(BITE_PHOTO).json()["quality"] == "good"
+
+
+def test_browser_preview_on_the_lan_may_read_retry_after(server):
+    headers = {"Host": "192.0.2.7:8000", "Origin": "http://192.0.2.7:8081"}
+
+    response = server.client.get("/health", headers=headers).raise_for_status()
+
+    assert response.headers["Access-Control-Allow-Origin"] == "*"
+    assert response.headers["Access-Control-Expose-Headers"] == "Retry-After"
+
+
+def test_server_runs_the_cleanup_periodically(server):
+    scan_id = server.client.post_scan(BITE_PHOTO).json()["scanId"]
+    [image_path] = server.directory.rglob(f"{scan_id}.jpg")
+
+    with psycopg.connect(server.database.url) as connection:
+        connection.execute("UPDATE scans_scan SET created_at = now() - interval '23 hours'")
+
+    wait_until(lambda: not image_path.exists(), "the expired image is deleted")
+
+
+@pytest.mark.parametrize("signal_number", [signal.SIGINT, signal.SIGTERM])
+def test_signal_stops_the_server(tmp_path, signal_number):
+    with run_server_without_database(tmp_path) as server:
+        server.process.send_signal(signal_number)
+
+        wait_until(lambda: not server.process.is_running(), "the process exits")
+
+
+def test_unreachable_database_gives_one_line_and_a_failure():
+    port, closed_port = find_free_ports(2)
+    variables = {"DATABASE_URL": f"postgres://{LOOPBACK_ADDRESS}:{closed_port}/weltwise"}
+
+    result = subprocess.run(
+        build_command(port),
+        cwd=SERVER_DIRECTORY,
+        env=os.environ | variables,
+        capture_output=True,
+        text=True,
+        check=False,
+    )
+
+    [line] = result.stderr.splitlines()
+    assert result.returncode == 1
+    assert "start PostgreSQL or set DATABASE_URL" in line

@@ -1,0 +1,1 @@
+"""Runs the production processes on loopback, for the integration tests and the benchmarks."""
