@@ -1,0 +1,109 @@
+import Mustache from 'mustache';
+
+import { BODY_SITE_LABELS, WARNING_SIGN_LABELS } from '@/content/answerLabels';
+import { ARTICLES } from '@/content/articles';
+import { formatDateTime, formatDayAndMonth, formatFullDate } from '@/content/dateText';
+import { SIZE_CHART_CAPTION } from '@/content/measurementText';
+import {
+  formatCentimeters,
+  formatChainPosition,
+  formatConfidence,
+  formatMarkWidth,
+  formatSymptoms,
+} from '@/content/scanText';
+import { removeEmphasis } from '@/content/text';
+import { formatTrackDates } from '@/content/trackText';
+import {
+  DOCTOR_REMINDER,
+  getStatusAdvice,
+  REASON_TEXT,
+  STATUS_TEXT,
+  UNCLEAR_MESSAGE,
+} from '@/content/triageText';
+import { getNoticedAt } from '@/domain/hours';
+import { isUnclear } from '@/domain/ranking';
+import { getChainStatus, getOpenWarnings, getRecordedStatus } from '@/domain/scanChain';
+import { getSizeChartLayout, hasSizeChart } from '@/domain/sizeChart';
+import type { Scan, ScanChain } from '@/types/scan';
+import type { Settings } from '@/types/settings';
+import type { TickTrack } from '@/types/tickTrack';
+
+import { REPORT_TEMPLATE } from './reportTemplate';
+
+const CHART_SIZE = { width: 660, height: 120 };
+
+export interface ReportSubject {
+  chain: ScanChain;
+  track: TickTrack | undefined;
+  settings: Settings;
+  now: Date;
+}
+
+/** Returns the report's HTML. `photosByScanId` holds base64 JPEG data. */
+export function renderReport(
+  { chain, track, settings, now }: ReportSubject,
+  photosByScanId: ReadonlyMap<string, string>,
+): string {
+  const [firstScan] = chain;
+  const status = getChainStatus(chain);
+  return Mustache.render(REPORT_TEMPLATE, {
+    reminder: DOCTOR_REMINDER,
+    exportedAt: formatDateTime(now.toISOString()),
+    person: firstScan.personLabel ?? 'Self',
+    bodySite: BODY_SITE_LABELS[firstScan.bodySite],
+    noticedDate: formatFullDate(getNoticedAt(firstScan).toISOString()),
+    tickDates: track && formatTrackDates(track, now),
+    status,
+    statusTitle: STATUS_TEXT[status].title,
+    warnings: getOpenWarnings(chain).map(({ reason, scan }) => ({
+      text: removeEmphasis(REASON_TEXT[reason]),
+      date: formatDayAndMonth(scan.createdAt),
+    })),
+    advice: removeEmphasis(getStatusAdvice(status, settings.emergencyNumber).join(' ')),
+    chart: hasSizeChart(chain) && createChartView(chain),
+    entries: chain.map((scan) => ({
+      ...createEntryView(scan, settings.region),
+      position: formatChainPosition(chain, scan),
+      photoBase64: photosByScanId.get(scan.id),
+    })),
+  });
+}
+
+function createEntryView(scan: Scan, regionCode: string): object {
+  const status = getRecordedStatus(scan);
+  return {
+    status,
+    statusTitle: STATUS_TEXT[status].title,
+    isReviewed: scan.reviewedReasons.length > 0,
+    reasons: scan.triageReasons.map((reason) => removeEmphasis(REASON_TEXT[reason])).join(' '),
+    takenAt: formatDateTime(scan.createdAt),
+    bodySite: BODY_SITE_LABELS[scan.bodySite],
+    hours: scan.hoursSinceNoticed,
+    symptoms: formatSymptoms(scan.symptoms),
+    warningSigns: scan.warningSigns.map((sign) => WARNING_SIGN_LABELS[sign]).join('; '),
+    size: scan.measurement && formatMarkWidth(scan.measurement.markWidthMm, regionCode),
+    note: scan.note,
+    unclearMessage: scan.status === 'done' && isUnclear(scan.culprits) && UNCLEAR_MESSAGE,
+    causes: scan.culprits
+      .map(
+        ({ culpritCode, confidence }) =>
+          `${ARTICLES[culpritCode].title} ${formatConfidence(confidence)}`,
+      )
+      .join(', '),
+    modelVersion: scan.modelVersion,
+  };
+}
+
+function createChartView(chain: ScanChain): object {
+  const layout = getSizeChartLayout(chain, CHART_SIZE);
+  return {
+    ...CHART_SIZE,
+    ...layout,
+    caption: SIZE_CHART_CAPTION,
+    points: layout.points.map((point) => ({
+      ...point,
+      size: formatCentimeters(point.widthMm),
+      date: formatDayAndMonth(point.scan.createdAt),
+    })),
+  };
+}

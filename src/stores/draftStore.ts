@@ -1,0 +1,26 @@
+import { createStore } from 'zustand';
+
+import { EMPTY_ANSWERS } from '@/domain/scanDraft';
+import type { DraftAnswers, ScanDraft } from '@/types/scanDraft';
+
+const EMPTY_DRAFT: ScanDraft = {
+  photo: null,
+  answers: EMPTY_ANSWERS,
+  parentScanId: null,
+  savedScanId: null,
+  hasUnsavedAnswers: false,
+};
+
+/** The scan being entered on Capture and Questions. Not persisted. */
+export const draftStore = createStore<ScanDraft>(() => EMPTY_DRAFT);
+
+export function resetDraft(initialValues?: Partial<ScanDraft>): void {
+  draftStore.setState({ ...EMPTY_DRAFT, ...initialValues });
+}
+
+export function updateDraftAnswers(changes: Partial<DraftAnswers>): void {
+  draftStore.setState(({ answers }) => ({
+    answers: { ...answers, ...changes },
+    hasUnsavedAnswers: true,
+  }));
+}
