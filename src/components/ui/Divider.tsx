@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+export function Divider({ color = 'divider' }: { color?: ColorName }): ReactElement {
+  const { colors } = useTheme();
+  return <View style={{ height: 1, backgroundColor: colors[color] }} />;
+}

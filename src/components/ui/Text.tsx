@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import {
+  FONT_FAMILIES,
+  type FontWeight,
+  TEXT_STYLES,
+  type TextVariant,
+} from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+
+/** Body text scales to 200%. Larger styles stop at this size, so that words still fit a line. */
+const MAX_SCALED_FONT_SIZE = 40;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  isCentered = false,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const textStyle = TEXT_STYLES[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE / textStyle.fontSize)}
+      style={[
+        styles.text,
+        textStyle,
+        { color: colors[color] },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, textAlign: 'left' },
+  centered: { textAlign: 'center' },
+});
