@@ -1,0 +1,1 @@
+export { LookalikesScreen as default } from '@/components/features/guides/LookalikesScreen';

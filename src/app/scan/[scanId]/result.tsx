@@ -1,0 +1,4 @@
+import { ResultScreen } from '@/components/features/result/ResultScreen';
+import { withRouteScan } from '@/components/features/scan/withRouteScan';
+
+export default withRouteScan(ResultScreen);

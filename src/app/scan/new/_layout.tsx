@@ -1,0 +1,1 @@
+export { NewScanLayout as default } from '@/components/features/capture/NewScanLayout';

@@ -1,0 +1,1 @@
+export { TickRemovalScreen as default } from '@/components/features/ticks/TickRemovalScreen';

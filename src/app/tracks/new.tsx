@@ -1,0 +1,1 @@
+export { NewTrackScreen as default } from '@/components/features/ticks/NewTrackScreen';

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Mascot } from '@/components/illustrations/Mascot';
+import { ListCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Badge, Frame } from '@/components/ui/Frame';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Screen } from '@/components/ui/Screen';
+import { TextButton } from '@/components/ui/TextButton';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { UploadStage } from '@/stores/uploadStore';
+import type { Scan } from '@/types/scan';
+
+import { ProgressStep } from './ProgressStep';
+import { EmergencyLink } from '../emergency/EmergencyLink';
+import { ScanPhoto } from '../scan/ScanPhoto';
+import { WarningNotice } from '../triage/WarningNotice';
+
+const STEP_LABELS = [
+  'Photo prepared on your phone',
+  'Sending it privately',
+  'Ranking likely causes',
+];
+
+const STAGE_PROGRESS: Record<UploadStage, { stepIndex: number; fraction: number }> = {
+  uploading: { stepIndex: 1, fraction: 1 / 4 },
+  received: { stepIndex: 2, fraction: 2 / 4 },
+  analyzing: { stepIndex: 2, fraction: 3 / 4 },
+  done: { stepIndex: 3, fraction: 1 },
+};
+
+interface UploadProgressStateProps {
+  scan: Scan;
+  stage: UploadStage;
+}
+
+export function UploadProgressState({ scan, stage }: UploadProgressStateProps): ReactElement {
+  const goBack = useGoBack();
+  const { stepIndex, fraction } = STAGE_PROGRESS[stage];
+
+  const renderPicture = (haloSize: number): ReactElement => (
+    <Badge size={haloSize * 0.72}>
+      <ProgressRing fraction={fraction} size={haloSize * 0.68} strokeWidth={haloSize * 0.04}>
+        <Frame size={haloSize * 0.54} isRound>
+          <ScanPhoto scan={scan} />
+        </Frame>
+      </ProgressRing>
+      {scan.triage === 'self_care' && (
+        <View style={styles.mascot}>
+          <Mascot size={haloSize * 0.36} pose="searching" />
+        </View>
+      )}
+    </Badge>
+  );
+
+  const footer = (
+    <>
+      <WarningNotice reasons={scan.triageReasons} />
+      {scan.triage !== 'emergency' && <EmergencyLink />}
+      <TextButton label="Cancel" color="textSecondary" onPress={goBack} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EmptyState
+        title="Taking a **closer look**"
+        message="This can take up to 30 seconds."
+        preferredHaloSize={330}
+        renderPicture={renderPicture}
+      />
+      <ListCard>
+        {STEP_LABELS.map((label, index) => (
+          <ProgressStep
+            key={label}
+            label={label}
+            isComplete={index < stepIndex}
+            isCurrent={index === stepIndex}
+          />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ mascot: { position: 'absolute', left: '66%', top: '64%' } });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Entrance } from '@/components/ui/Entrance';
+import { Column } from '@/components/ui/Layout';
+import { Heading } from '@/components/ui/RichText';
+import { Text } from '@/components/ui/Text';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+
+interface PageIntroductionProps {
+  label: string;
+  title: string;
+  message: string;
+}
+
+export function PageIntroduction({ label, title, message }: PageIntroductionProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  return (
+    <Entrance>
+      <Column gap={10} style={styles.text}>
+        <Text variant="label" color="brand">
+          {label}
+        </Text>
+        <Heading variant={isCompact ? 'heading' : 'display'}>{title}</Heading>
+        <Text variant="lead" color="textSecondary">
+          {message}
+        </Text>
+      </Column>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({ text: { paddingHorizontal: 8, paddingBottom: 8 } });

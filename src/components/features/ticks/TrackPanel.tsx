@@ -1,0 +1,40 @@
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import { getPreventiveTreatmentAdvice } from '@/content/tickGuidance';
+import { isInPreventiveTreatmentWindow, isTrackActive } from '@/domain/tickTrack';
+import { useNow } from '@/hooks/useNow';
+import { useSetting } from '@/hooks/useSetting';
+import { useTrackStatus } from '@/hooks/useTrackStatus';
+import type { TickTrack } from '@/types/tickTrack';
+
+import { BullseyeCard } from './BullseyeCard';
+import { CheckInCard } from './CheckInCard';
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
+import { TrackActions } from './TrackActions';
+import { TrackProgressCard } from './TrackProgressCard';
+import { SizeChartCard } from '../measure/SizeChartCard';
+import { WarningBanner } from '../triage/TriageBanner';
+
+export function TrackPanel({ track }: { track: TickTrack }): ReactElement {
+  const now = useNow();
+  const region = useSetting('region');
+  const { chain, reasons, hasBullseyeCard } = useTrackStatus(track);
+  const isActive = isTrackActive(track);
+
+  return (
+    <>
+      <TrackProgressCard track={track} reasons={reasons} now={now} />
+      {isActive && <CheckInCard track={track} now={now} />}
+      <WarningBanner reasons={reasons} />
+      {hasBullseyeCard && <BullseyeCard />}
+      {isInPreventiveTreatmentWindow(track, now) && (
+        <Notice icon={Stethoscope} {...getPreventiveTreatmentAdvice(region)} />
+      )}
+      {isActive && <ReminderPermissionNotice />}
+      {chain && <SizeChartCard chain={chain} />}
+      <TrackActions track={track} chain={chain} />
+    </>
+  );
+}
