@@ -9,13 +9,17 @@ import { createFakeBilling, type FakeBilling } from './standIns/fakeBilling';
 
 const API_PORT = 8000;
 
+export interface DevServices extends Services {
+  billing: FakeBilling;
+}
+
 /** Returns the host name of the computer that serves the bundle, which also runs the API. */
 function getBundlerHostname(): string {
   if (Platform.OS === 'web') return window.location.hostname;
   return new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
 }
 
-export async function createDevServices(): Promise<Services & { billing: FakeBilling }> {
+export async function createDevServices(): Promise<DevServices> {
   // The import is dynamic because the phone's adapters cannot be loaded in a browser.
   const platformServices =
     Platform.OS === 'web'
