@@ -1,16 +1,11 @@
 """Refuses a request body from its headers, before Django buffers it."""
 
-from collections.abc import Awaitable, Callable, Mapping
-from typing import Any
+from collections.abc import Mapping
 
 from django.conf import settings
-from django.core.handlers.asgi import ASGIHandler
 
+from scans.asgi_types import Application, Event, Receive, Scope, Send
 from scans.errors import ImageTooLargeError, LengthRequiredError, ScanError
-
-Event = Mapping[str, Any]
-Receive = Callable[[], Awaitable[Event]]
-Send = Callable[[Event], Awaitable[None]]
 
 
 def validate_body_length(headers: Mapping[str, str]) -> None:
@@ -31,10 +26,10 @@ class BodyLimitMiddleware:
     repeats the validation, so the error passes through Django's middleware like any other.
     """
 
-    def __init__(self, application: ASGIHandler) -> None:
+    def __init__(self, application: Application) -> None:
         self.application = application
 
-    async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         headers = {
             name.decode("latin-1"): value.decode("latin-1") for name, value in scope["headers"]
         }

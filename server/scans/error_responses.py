@@ -35,7 +35,7 @@ class ErrorItem(TypedDict):
 def handle_api_exception(error: Exception, _context: dict[str, Any]) -> JsonResponse | None:
     """Returns None for an unexpected `error`, which Django logs and passes to `handler500`."""
     if isinstance(error, ScanError):
-        return _build_scan_error_response(error)
+        return build_scan_error_response(error)
     if isinstance(error, ValidationError):
         return JsonResponse({"errors": _list_field_errors(error)}, status=error.status_code)
     if isinstance(error, APIException):
@@ -45,7 +45,7 @@ def handle_api_exception(error: Exception, _context: dict[str, Any]) -> JsonResp
     for service_name, error_classes in SERVICE_ERRORS.items():
         if isinstance(error, error_classes):
             logger.error("The %s is unavailable: %r", service_name, error)
-            return _build_scan_error_response(UnavailableError(f"{service_name} is unavailable"))
+            return build_scan_error_response(UnavailableError(f"{service_name} is unavailable"))
     return None
 
 
@@ -70,7 +70,7 @@ def _build_response(
     return JsonResponse({"errors": [item]}, status=status)
 
 
-def _build_scan_error_response(error: ScanError) -> JsonResponse:
+def build_scan_error_response(error: ScanError) -> JsonResponse:
     response = _build_response(error.status, error.code, str(error), error.field)
     if error.retry_after_seconds is not None:
         response["Retry-After"] = error.retry_after_seconds

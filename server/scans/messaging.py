@@ -1,6 +1,7 @@
 """Messages on the channel layer: stages for the app, and a task's reply to its request."""
 
 import asyncio
+import time
 from collections.abc import Callable
 from contextlib import suppress
 from uuid import UUID
@@ -10,6 +11,9 @@ from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import BaseChannelLayer, channel_layers
 
 from scans.choices import ScanStage
+
+# Redis drops a reply that is published while its subscriber reconnects, so a request polls too.
+POLL_SECONDS = 2
 
 
 def get_layer() -> BaseChannelLayer:
@@ -29,13 +33,12 @@ def send_reply(reply_channel: str) -> None:
     async_to_sync(get_layer().send)(reply_channel, {"type": "task.finished"})
 
 
-def wait_for_reply(start_task: Callable[[str], object], timeout_seconds: float) -> None:
+@async_to_sync
+async def wait_for_task(
+    start_task: Callable[[str], None], is_finished: Callable[[], bool], timeout_seconds: float
+) -> None:
     """Calls `start_task(reply_channel)`; returns at its reply or after `timeout_seconds`."""
-    async_to_sync(_wait_for_reply)(start_task, timeout_seconds)
-
-
-async def _wait_for_reply(start_task: Callable[[str], object], timeout_seconds: float) -> None:
-    deadline = asyncio.get_running_loop().time() + timeout_seconds
+    deadline = time.monotonic() + timeout_seconds
     layer = get_layer()
     reply_channel = await layer.new_channel()
     has_reply = asyncio.Event()
@@ -49,8 +52,10 @@ async def _wait_for_reply(start_task: Callable[[str], object], timeout_seconds: 
     receiver = asyncio.create_task(receive_replies())
     try:
         await sync_to_async(start_task)(reply_channel)
-        with suppress(TimeoutError):
-            async with asyncio.timeout_at(deadline):
-                await has_reply.wait()
+        while (remaining_seconds := deadline - time.monotonic()) > 0:
+            with suppress(TimeoutError):
+                await asyncio.wait_for(has_reply.wait(), min(remaining_seconds, POLL_SECONDS))
+            if has_reply.is_set() or await sync_to_async(is_finished)():
+                return
     finally:
         receiver.cancel()

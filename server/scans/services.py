@@ -1,9 +1,13 @@
-"""What the API does with a valid request."""
+"""What the API does with a valid request.
+
+Closing `connection` returns it to the pool, so no request holds one while it waits for storage,
+Redis or a worker.
+"""
 
 import hashlib
 import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 from threading import BoundedSemaphore
 from uuid import UUID
 
@@ -32,14 +36,10 @@ def submit_scan(*, scan_id: UUID, customer_id: UUID, upload: bytes, answers: Ans
         with _acquire_capacity(decode_semaphore, DECODE_QUEUE_TIMEOUT_SECONDS):
             jpeg = normalize_upload(upload)
         scan = _get_or_create_scan(scan_id, customer_id, upload, answers)
-        # Returns the connection to the pool, so that no request holds one while it waits.
-        connection.close()
-        messaging.publish_stage(scan_id, ScanStage.RECEIVED)
-        if scan.analysis is None:
-            scan = _store_and_analyze(scan_id, jpeg, deadline)
-            connection.close()
-        messaging.publish_stage(scan_id, ScanStage.DONE)
-        return scan
+        try:
+            return _complete_scan(scan, jpeg, deadline)
+        finally:
+            _repeat_earlier_deletion(scan_id)
 
 
 def delete_scan(scan_id: UUID) -> None:
@@ -72,7 +72,8 @@ def _get_or_create_scan(scan_id: UUID, customer_id: UUID, upload: bytes, answers
         "hours_since_noticed": answers.hours_since_noticed,
         "symptoms": sorted(answers.symptoms),
     }
-    scan, _ = Scan.objects.get_or_create(id=scan_id, defaults=fields)
+    with closing(connection):
+        scan, _ = Scan.objects.get_or_create(id=scan_id, defaults=fields)
     # Returning the stored analysis for changed answers could hide a new emergency symptom.
     if any(getattr(scan, name) != value for name, value in fields.items()):
         raise ScanIdConflictError(
@@ -81,22 +82,33 @@ def _get_or_create_scan(scan_id: UUID, customer_id: UUID, upload: bytes, answers
     return scan
 
 
-def _store_and_analyze(scan_id: UUID, jpeg: bytes, deadline: float) -> Scan:
-    image_store.save_image(scan_id, jpeg)
-    try:
-        return _wait_for_analysis(scan_id, timeout_seconds=deadline - time.monotonic())
-    finally:
-        # A DELETE that ran before `save_image` found no image to remove.
+def _repeat_earlier_deletion(scan_id: UUID) -> None:
+    """A DELETE that overtook its upload found nothing to remove."""
+    with closing(connection):
         if ScanDeletion.objects.filter(id=scan_id).exists():
             delete_scan(scan_id)
+
+
+def _complete_scan(scan: Scan, jpeg: bytes, deadline: float) -> Scan:
+    messaging.publish_stage(scan.id, ScanStage.RECEIVED)
+    if scan.analysis is None:
+        image_store.save_image(scan.id, jpeg)
+        scan = _wait_for_analysis(scan.id, timeout_seconds=deadline - time.monotonic())
+    messaging.publish_stage(scan.id, ScanStage.DONE)
+    return scan
 
 
 def _wait_for_analysis(scan_id: UUID, timeout_seconds: float) -> Scan:
     def start_task(reply_channel: str) -> None:
         tasks.analyze_scan.apply_async((scan_id, reply_channel), expires=timeout_seconds)
 
-    messaging.wait_for_reply(start_task, timeout_seconds)
-    scan = Scan.objects.filter(id=scan_id).first()
+    def is_finished() -> bool:
+        with closing(connection):
+            return not Scan.objects.filter(id=scan_id, analysis__isnull=True).exists()
+
+    messaging.wait_for_task(start_task, is_finished, timeout_seconds)
+    with closing(connection):
+        scan = Scan.objects.filter(id=scan_id).first()
     if scan is None:
         raise ScanDeletedError(f"scan {scan_id} was deleted during its analysis")
     if scan.analysis is None:

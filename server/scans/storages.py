@@ -2,12 +2,16 @@
 
 from collections.abc import Collection
 from pathlib import Path
-from typing import Any
+from typing import TYPE_CHECKING, Any
 
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
+from django.core.files.base import ContentFile, File
 from django.core.files.storage import FileSystemStorage
 from storages.backends.s3 import S3Storage
+
+if TYPE_CHECKING:
+    from mypy_boto3_s3 import S3Client
 
 STORAGE_ERRORS = (OSError, BotoCoreError, ClientError)
 
@@ -28,6 +32,12 @@ class LocalImageStorage(FileSystemStorage):
 
 
 class S3ImageStorage(S3Storage):
+    """Transfers an image in one request.
+
+    The base class uses boto3's transfer manager, which suits large files: it starts threads for
+    each transfer and sends two HEAD requests before a download.
+    """
+
     def __init__(self, *, timeout_seconds: int, **options: Any) -> None:
         client_config = Config(
             connect_timeout=timeout_seconds,
@@ -36,14 +46,28 @@ class S3ImageStorage(S3Storage):
             max_pool_connections=64,
         )
         super().__init__(client_config=client_config, **options)
+        # Unlike boto3's resources, its clients are safe to share between threads.
+        self.client: S3Client = self.connection.meta.client
+
+    def _open(self, name: str, mode: str = "rb") -> "ContentFile[bytes]":
+        try:
+            response = self.client.get_object(Bucket=self.bucket_name, Key=name)
+        except self.client.exceptions.NoSuchKey as error:
+            raise FileNotFoundError(name) from error
+        return ContentFile(response["Body"].read())
+
+    def _save(self, name: str, content: "File[bytes]") -> str:
+        self.client.put_object(Bucket=self.bucket_name, Key=name, Body=content.read())
+        return name
 
     def delete_batch(self, names: Collection[str]) -> set[str]:
         """Returns the `names` that could not be deleted. S3 accepts at most 1,000 names."""
-        response = self.bucket.delete_objects(
-            Delete={"Objects": [{"Key": name} for name in names], "Quiet": True}
+        response = self.client.delete_objects(
+            Bucket=self.bucket_name,
+            Delete={"Objects": [{"Key": name} for name in names], "Quiet": True},
         )
         # AWS reports a missing key as deleted; Garage reports it as an error.
         return {item["Key"] for item in response.get("Errors", []) if item["Code"] != "NoSuchKey"}
 
     def check_access(self) -> None:
-        self.bucket.meta.client.head_bucket(Bucket=self.bucket_name)
+        self.client.head_bucket(Bucket=self.bucket_name)

@@ -3,9 +3,9 @@
 from uuid import UUID
 
 from celery import shared_task
-from celery.signals import worker_process_init
+from celery.signals import task_postrun, worker_process_init
 from django.conf import settings
-from django.db import OperationalError
+from django.db import OperationalError, connection
 
 from classifier.analyzer import load_analyzer
 from scans import image_store, messaging, retention
@@ -22,6 +22,12 @@ def prepare_worker_process(**_: object) -> None:
     # An onnxruntime session must be created after the fork.
     load_analyzer()
     image_store.get_storage()
+
+
+@task_postrun.connect
+def release_database_connection(**_: object) -> None:
+    # The pool checks a connection before its next use, so a task never gets a broken one.
+    connection.close()
 
 
 # Late acknowledgement requeues the task of a killed process; the message's expiry bounds repeats.

@@ -68,10 +68,11 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = REDIS_TIMEOUTS
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
+# By default Celery destroys the connection pool around every task; see `scans.tasks`.
+CELERY_DB_REUSE_MAX = 1000
 # The default scheduler keeps its state in a local file.
 CELERY_BEAT_SCHEDULER = "celery.beat:Scheduler"
 CELERY_WORKER_CONCURRENCY = env.int("WORKER_CONCURRENCY", default=None)
-CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # A new worker process loads the model before it reports that it is alive.
 CELERY_WORKER_PROC_ALIVE_TIMEOUT = 60
 

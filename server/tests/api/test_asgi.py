@@ -1,4 +1,5 @@
 import json
+from threading import Event
 from uuid import uuid4
 
 import pytest
@@ -79,3 +80,19 @@ async def test_unbounded_body_is_refused_before_its_first_byte(path, header, exp
     )
 
     assert response_start["status"] == expected_status
+
+
+async def test_blocked_view_is_answered_once_with_a_503(settings, monkeypatch):
+    settings.RESPONSE_TIMEOUT_SECONDS = 0
+    may_continue = Event()
+    monkeypatch.setattr("scans.views.check_services", lambda: may_continue.wait(TIMEOUT_SECONDS))
+    scope = {"type": "http", "method": "GET", "path": "/health", "headers": []}
+    request = ApplicationCommunicator(application, scope)
+
+    await request.send_input({"type": "http.request"})
+    start, body = [await request.receive_output(TIMEOUT_SECONDS) for _ in range(2)]
+    may_continue.set()
+    await request.wait(TIMEOUT_SECONDS)
+
+    assert (start["status"], json.loads(body["body"])["errors"][0]["code"]) == (503, "unavailable")
+    assert request.output_queue.empty()

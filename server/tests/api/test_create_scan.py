@@ -123,6 +123,13 @@ def test_task_that_never_runs_times_out_as_unavailable(settings):
     assert get_error(response) == (503, "unavailable", None)
 
 
+def test_result_arrives_when_the_reply_is_lost(monkeypatch):
+    monkeypatch.setattr("scans.messaging.POLL_SECONDS", 0.01)
+
+    with patch("scans.messaging.send_reply"):
+        assert post_scan().json()["quality"] == "good"
+
+
 def test_request_holds_no_database_connection_while_it_waits(settings):
     settings.SCAN_TIMEOUT_SECONDS = 0
     held_connections = []

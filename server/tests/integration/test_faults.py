@@ -3,6 +3,7 @@
 import signal
 from contextlib import contextmanager
 
+import httpx
 import pytest
 
 from tests.integration.support import (
@@ -97,6 +98,20 @@ def test_service_outage_ends_in_a_503(
     responses = [client.post_scan(BITE_PHOTO, fields), client.get("/health")]
 
     assert [get_error(response) for response in responses] == [(503, "unavailable")] * 2
+    assert_recovery()
+
+
+def test_cancelled_requests_do_not_exhaust_the_server(
+    deployment, client, executor, assert_recovery
+):
+    deployment.worker.send_signal(signal.SIGSTOP)
+
+    with deployment.create_client() as cancelling_client:
+        cancelling_client.headers = client.headers
+        cancelling_client.timeout = 1
+        requests = [executor.submit(cancelling_client.post_scan, BITE_PHOTO) for _ in range(24)]
+
+        assert all(isinstance(request.exception(), httpx.TimeoutException) for request in requests)
     assert_recovery()
 
 

@@ -62,5 +62,4 @@ def run_periodic_cleanup() -> None:
     while True:
         # `apply` logs a failure instead of raising it, so the loop outlasts an outage.
         tasks.delete_expired_scans.apply()
-        connection.close()
         time.sleep(settings.CLEANUP_INTERVAL_SECONDS)
