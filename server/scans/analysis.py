@@ -7,8 +7,8 @@ from uuid import UUID
 from PIL import Image
 
 from classifier.analyzer import load_analyzer
-from scans import image_store, messaging
-from scans.choices import Quality, ScanStage
+from scans import image_store
+from scans.choices import Quality
 from scans.models import Scan
 
 
@@ -18,7 +18,6 @@ def analyze_stored_scan(scan_id: UUID) -> Quality | None:
     if scan is None:
         return None
     if scan.analysis is None:
-        messaging.publish_stage(scan_id, ScanStage.ANALYZING)
         try:
             jpeg = image_store.read_image(scan_id)
         except FileNotFoundError:

@@ -25,12 +25,22 @@ def get_group_name(scan_id: UUID) -> str:
 
 
 def publish_stage(scan_id: UUID, stage: ScanStage) -> None:
-    message = {"type": "send.stage", "stage": stage.value}
-    async_to_sync(get_layer().group_send)(get_group_name(scan_id), message)
+    async_to_sync(_send_stage)(scan_id, stage)
 
 
-def send_reply(reply_channel: str) -> None:
-    async_to_sync(get_layer().send)(reply_channel, {"type": "task.finished"})
+@async_to_sync
+async def run_and_reply(analyze: Callable[[UUID], None], scan_id: UUID, reply_channel: str) -> None:
+    """Publishes the `analyzing` stage, calls `analyze`, and replies even if that fails.
+
+    In a worker, each `async_to_sync` call has its own event loop and Redis connection. Here both
+    messages share one, which is opened while `analyze` is already running.
+    """
+    stage_task = asyncio.create_task(_send_stage(scan_id, ScanStage.ANALYZING))
+    try:
+        await sync_to_async(analyze)(scan_id)
+    finally:
+        await stage_task
+        await get_layer().send(reply_channel, {"type": "task.finished"})
 
 
 @async_to_sync
@@ -59,3 +69,8 @@ async def wait_for_task(
                 return
     finally:
         receiver.cancel()
+
+
+async def _send_stage(scan_id: UUID, stage: ScanStage) -> None:
+    message = {"type": "send.stage", "stage": stage.value}
+    await get_layer().group_send(get_group_name(scan_id), message)

@@ -1,5 +1,6 @@
 """Storage backends for scan images. Both add batch deletion and a readiness check."""
 
+import os
 from collections.abc import Collection
 from pathlib import Path
 from typing import TYPE_CHECKING, Any
@@ -17,6 +18,16 @@ STORAGE_ERRORS = (OSError, BotoCoreError, ClientError)
 
 
 class LocalImageStorage(FileSystemStorage):
+    def _save(self, name: str, content: "File[bytes]") -> str:
+        path = Path(self.path(name))
+        path.parent.mkdir(parents=True, exist_ok=True)
+        # Concurrent retries write the same bytes. Truncating first, as the base class does,
+        # would give the task of another retry an empty file.
+        with os.fdopen(os.open(path, os.O_WRONLY | os.O_CREAT, 0o600), "wb") as file:
+            file.write(content.read())
+            file.truncate()
+        return name
+
     def delete_batch(self, names: Collection[str]) -> set[str]:
         """Returns the `names` that could not be deleted."""
         failed_names = set()

@@ -33,11 +33,7 @@ def release_database_connection(**_: object) -> None:
 # Late acknowledgement requeues the task of a killed process; the message's expiry bounds repeats.
 @shared_task(acks_late=True, reject_on_worker_lost=True, time_limit=settings.SCAN_TIMEOUT_SECONDS)
 def analyze_scan(scan_id: UUID, reply_channel: str) -> None:
-    try:
-        if analyze_stored_scan(scan_id) is Quality.POOR:
-            delete_image_or_schedule_retry(scan_id)
-    finally:
-        messaging.send_reply(reply_channel)
+    messaging.run_and_reply(_analyze_and_delete_poor_image, scan_id, reply_channel)
 
 
 @shared_task(autoretry_for=DELETION_ERRORS, retry_backoff=2, max_retries=MAX_DELETION_RETRY_COUNT)
@@ -62,3 +58,8 @@ def delete_image_or_schedule_retry(scan_id: UUID) -> None:
     except STORAGE_ERRORS:
         delete_image.delay(scan_id)
         raise
+
+
+def _analyze_and_delete_poor_image(scan_id: UUID) -> None:
+    if analyze_stored_scan(scan_id) is Quality.POOR:
+        delete_image_or_schedule_retry(scan_id)

@@ -10,6 +10,8 @@ from scans.errors import ImageTooLargeError, InvalidImageError
 # Pillow's JPEG plugin also opens multi-picture files, at their first picture.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
+# JPEG's own limit. A PNG of one column and millions of rows takes a gigabyte to decode.
+MAX_UPLOAD_EDGE_PX = 65_535
 MAX_EDGE_PX = 1024
 # Just under MAX_EDGE_PX, so that libjpeg decodes a 12-megapixel photo (4000 px) at 1/4 scale.
 MIN_DRAFT_EDGE_PX = 1000
@@ -39,19 +41,21 @@ def _decode_upload(upload: bytes) -> Image.Image:
     except UnidentifiedImageError as error:
         raise InvalidImageError("image is not a JPEG, PNG or WebP file") from error
     except Image.DecompressionBombError as error:
-        raise ImageTooLargeError(f"image must have at most {MAX_PIXEL_COUNT} pixels") from error
+        raise ImageTooLargeError(
+            f"image must have at most {MAX_PIXEL_COUNT} pixels and {MAX_UPLOAD_EDGE_PX} per edge"
+        ) from error
     # Pillow's parsers report damage as OSError, SyntaxError, ValueError, struct.error and more.
     except Exception as error:
         raise InvalidImageError("image is truncated or corrupt") from error
 
 
 def _decode_pixels(image: Image.Image) -> Image.Image:
-    if image.width * image.height > MAX_PIXEL_COUNT:
+    if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_UPLOAD_EDGE_PX:
         raise Image.DecompressionBombError
     image.draft("RGB", _limit_size(image.size, MIN_DRAFT_EDGE_PX))
     image.load()
     ImageOps.exif_transpose(image, in_place=True)
-    return _convert_to_rgb(image).resize(_limit_size(image.size, MAX_EDGE_PX), reducing_gap=2)
+    return _resize_to_rgb(image, _limit_size(image.size, MAX_EDGE_PX))
 
 
 def _limit_size(size: tuple[int, int], max_edge_px: int) -> tuple[int, int]:
@@ -60,11 +64,13 @@ def _limit_size(size: tuple[int, int], max_edge_px: int) -> tuple[int, int]:
     return width, height
 
 
-def _convert_to_rgb(image: Image.Image) -> Image.Image:
+def _resize_to_rgb(image: Image.Image, size: tuple[int, int]) -> Image.Image:
     if image.mode == "I;16":
         # `convert` clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 257)
-    if image.has_transparency_data:
-        # `convert` would reveal the pixels of an area that the user erased.
-        image = Image.alpha_composite(Image.new("RGBA", image.size, "gray"), image.convert("RGBA"))
-    return image if image.mode == "RGB" else image.convert("RGB")
+    mode = "RGBA" if image.has_transparency_data else "RGB"
+    resized = (image if image.mode == mode else image.convert(mode)).resize(size, reducing_gap=2)
+    if mode == "RGB":
+        return resized
+    # Dropping the alpha channel would reveal the pixels of an area that the user erased.
+    return Image.alpha_composite(Image.new("RGBA", size, "gray"), resized).convert("RGB")

@@ -2,6 +2,7 @@ import os
 import secrets
 import shlex
 import shutil
+import signal
 import sys
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
@@ -98,6 +99,8 @@ def create_deployment(variables: Mapping[str, str]) -> Iterator[Deployment]:
     for program in REQUIRED_PROGRAMS:
         if not shutil.which(program):
             raise TopologyError(f"{program} is not on PATH; docs/server.md says how to install it")
+    # SIGTERM would otherwise skip the `finally` below and leave the processes running.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with TemporaryDirectory() as directory, create_temporary_database() as database:
         deployment = Deployment(Path(directory), database, variables)
         try:

@@ -25,7 +25,6 @@ STORAGES = {
         "OPTIONS": {
             "location": env.str("MEDIA_ROOT", default=str(SERVER_DIRECTORY / "media")),
             "allow_overwrite": True,
-            "file_permissions_mode": 0o600,
         },
     }
 }
@@ -33,5 +32,5 @@ CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}
 RATE_LIMIT_STORAGE_URL = "memory://"
 RATE_LIMIT_STORAGE_OPTIONS: dict[str, int] = {}
 
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True

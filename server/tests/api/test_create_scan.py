@@ -126,7 +126,7 @@ def test_task_that_never_runs_times_out_as_unavailable(settings):
 def test_result_arrives_when_the_reply_is_lost(monkeypatch):
     monkeypatch.setattr("scans.messaging.POLL_SECONDS", 0.01)
 
-    with patch("scans.messaging.send_reply"):
+    with patch("channels.layers.InMemoryChannelLayer.send"):
         assert post_scan().json()["quality"] == "good"
 
 

@@ -150,9 +150,9 @@ def test_upload_may_have_at_most_10_mb(extra_byte_count, expected_status):
 
 
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
-@pytest.mark.parametrize("edge_px", [7100, 10000, 14000])
-def test_image_over_50_megapixels_is_refused_without_decoding(edge_px):
-    upload = encode_image(Image.new("1", (edge_px, edge_px)), "PNG")
+@pytest.mark.parametrize("size", [(7100, 7100), (10000, 10000), (14000, 14000), (1, 70000)])
+def test_image_with_too_many_pixels_is_refused_without_decoding(size):
+    upload = encode_image(Image.new("1", size), "PNG")
 
     with patch.object(ImageFile.ImageFile, "load") as load:
         response = post_scan(upload)

@@ -2,6 +2,7 @@ import os
 import signal
 import subprocess
 import sys
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from types import SimpleNamespace
 
@@ -10,7 +11,7 @@ import pytest
 
 from config.settings.environment import SERVER_DIRECTORY
 from tests.photos import BITE_PHOTO
-from topology.api_client import ApiClient
+from topology.api_client import ApiClient, build_scan_fields
 from topology.database import create_temporary_database
 from topology.processes import (
     LOOPBACK_ADDRESS,
@@ -55,6 +56,15 @@ def server(tmp_path_factory):
 
 def test_server_creates_its_database_and_analyses_a_photo(server):
     assert server.client.post_scan(BITE_PHOTO).json()["quality"] == "good"
+
+
+def test_concurrent_retries_all_get_the_result(server):
+    fields = build_scan_fields()
+
+    with ThreadPoolExecutor(8) as executor:
+        responses = executor.map(server.client.post_scan, [BITE_PHOTO] * 8, [fields] * 8)
+
+    assert {response.status_code for response in responses} == {200}
 
 
 def test_browser_preview_on_the_lan_may_read_retry_after(server):
