@@ -28,3 +28,6 @@ if (packageCheck.error) {
 if (packageCheck.status !== 0) {
   exitWithMessage('The server packages are missing. Run: poetry -C server install');
 }
+
+const databaseCheck = runServerPython('manage.py', 'create_database');
+if (databaseCheck.status !== 0) exitWithMessage(databaseCheck.stderr.trim());

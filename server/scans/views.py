@@ -2,6 +2,8 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID, uuid4
 
+from django.utils.decorators import method_decorator
+from django.views.decorators.cache import never_cache
 from drf_spectacular.utils import OpenApiParameter, OpenApiResponse, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -32,6 +34,8 @@ def describe_error(description: str) -> OpenApiResponse:
     return OpenApiResponse(ErrorResponseSerializer, description)
 
 
+# A phone's HTTP cache could otherwise keep the request and result after the scan is deleted.
+@method_decorator(never_cache, name="dispatch")
 class ScanCollectionView(APIView):
     @extend_schema(
         operation_id="createScan",

@@ -32,6 +32,10 @@ def test_result_names_its_scan_quality_and_model():
     assert result["modelVersion"] == load_analyzer().model_version
 
 
+def test_result_forbids_caching():
+    assert "no-store" in post_scan().headers["Cache-Control"]
+
+
 def test_scan_id_and_symptoms_are_optional():
     result = post_scan(scanId=None, symptoms=None).json()
 

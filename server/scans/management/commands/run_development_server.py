@@ -3,12 +3,10 @@ from argparse import ArgumentParser
 from threading import Thread
 from typing import Any
 
-import psycopg
 import uvicorn
 from django.conf import settings
-from django.core.management import BaseCommand, CommandError, call_command
+from django.core.management import BaseCommand, call_command
 from django.db import connection
-from psycopg import sql
 
 from classifier.analyzer import load_analyzer
 from scans import tasks
@@ -22,7 +20,7 @@ class Command(BaseCommand):
         parser.add_argument("--port", type=int, default=8000)
 
     def handle(self, *args: Any, host: str, port: int, **options: Any) -> None:
-        create_missing_database()
+        call_command("create_database")
         call_command("migrate", verbosity=0)
         connection.close()
         load_analyzer()
@@ -35,27 +33,6 @@ class Command(BaseCommand):
             proxy_headers=False,
             timeout_graceful_shutdown=2,
         )
-
-
-def create_missing_database() -> None:
-    parameters = connection.get_connection_params()
-    try:
-        psycopg.connect(**parameters).close()
-    except psycopg.OperationalError:
-        # A failed connection carries no SQLSTATE, so only an attempt tells if the database exists.
-        create_database(parameters)
-
-
-def create_database(parameters: dict[str, Any]) -> None:
-    name = parameters["dbname"]
-    try:
-        with psycopg.connect(**{**parameters, "dbname": "postgres"}, autocommit=True) as postgres:
-            postgres.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
-    except psycopg.Error as error:
-        reason = str(error).splitlines()[0]
-        raise CommandError(
-            f"Cannot open database {name}: start PostgreSQL or set DATABASE_URL in .env ({reason})"
-        ) from error
 
 
 def run_periodic_cleanup() -> None:
