@@ -7,9 +7,12 @@ import { parseDecimal } from './decimal';
 
 export const MAX_HOURS_SINCE_NOTICED = 720;
 
+/** "1,000" and "1.000" can each mean one or one thousand. */
+const THOUSANDS_GROUP_PATTERN = /[.,]\d{3}/;
+
 export function parseHours(text: string): number | null {
   const value = parseDecimal(text);
-  if (value === null) return null;
+  if (value === null || THOUSANDS_GROUP_PATTERN.test(text)) return null;
 
   const hours = Math.round(value);
   return hours <= MAX_HOURS_SINCE_NOTICED ? hours : null;

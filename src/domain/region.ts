@@ -4,6 +4,12 @@ import type { RegionSettings } from '@/types/settings';
 /** Most mobile networks route 112, so it is offered, unconfirmed, for an unknown region. */
 const FALLBACK_EMERGENCY_NUMBER = '112';
 
+const CODES_BY_ABBREVIATION = new Map([
+  ['uk', 'GB'],
+  ['usa', 'US'],
+  ['uae', 'AE'],
+]);
+
 export function getRegionSettings(region: EmergencyRegion | undefined): RegionSettings {
   return {
     region: region?.code ?? '',
@@ -12,14 +18,15 @@ export function getRegionSettings(region: EmergencyRegion | undefined): RegionSe
   };
 }
 
-/** Matches a code, or part of a name, ignoring case, accents and punctuation. */
+/** Matches a code, a common abbreviation or part of a name, ignoring case, accents and punctuation. */
 export function searchRegions(
   regions: readonly EmergencyRegion[],
   query: string,
 ): EmergencyRegion[] {
   const searchKey = getSearchKey(query);
+  const searchedCode = CODES_BY_ABBREVIATION.get(searchKey) ?? searchKey.toUpperCase();
   return regions.filter(
-    ({ code, name }) => getSearchKey(code) === searchKey || getSearchKey(name).includes(searchKey),
+    ({ code, name }) => code === searchedCode || getSearchKey(name).includes(searchKey),
   );
 }
 

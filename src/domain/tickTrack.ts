@@ -107,11 +107,10 @@ export function getTrackPhase(track: TickTrack, now: Date): TrackPhase {
   return getDaysSinceBite(track, now) >= TRACK_DURATION_DAYS ? 'complete' : 'watching';
 }
 
+/** Without a removal date, the bite date is the earliest that the removal can have been. */
 export function isInPreventiveTreatmentWindow(track: TickTrack, now: Date): boolean {
-  return (
-    track.removedDate !== null &&
-    countDaysBetween(track.removedDate, getCalendarDate(now)) <= PREVENTIVE_TREATMENT_WINDOW_DAYS
-  );
+  const dayCount = countDaysBetween(track.removedDate ?? track.biteDate, getCalendarDate(now));
+  return dayCount <= PREVENTIVE_TREATMENT_WINDOW_DAYS;
 }
 
 /** Active tracks first, then by bite date, descending. */

@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { pickLibraryPhoto } from '@/services/photoLibrary';
 import { FaceAtCenterError } from '@/services/preparePhoto';
 import { setDraftPhoto } from '@/stores/actions/draft';
+import { draftStore } from '@/stores/draftStore';
 
 import { useAction } from './useAction';
 import { useServices } from './useServices';
@@ -19,6 +21,8 @@ interface PhotoSource {
 export interface PhotoCapture {
   takePhoto: (getPhotoUri: PhotoSource['getPhotoUri']) => void;
   pickPhoto: () => void;
+  /** Continues with the draft's existing photo. Null when there is none. */
+  keepPhoto: (() => void) | null;
   isBusy: boolean;
   error: CaptureError | null;
   setError: (error: CaptureError) => void;
@@ -29,11 +33,13 @@ export function usePhotoCapture(): PhotoCapture {
   const router = useRouter();
   const services = useServices();
   const [error, setError] = useState<CaptureError | null>(null);
+  const hasPhoto = useStore(draftStore, (draft) => draft.photo !== null);
+  const openQuestions = (): void => router.navigate('/scan/new/questions');
 
   async function processPhoto(sourceUri: string): Promise<void> {
     try {
       await setDraftPhoto(services, sourceUri);
-      router.navigate('/scan/new/questions');
+      openQuestions();
     } catch (cause) {
       setError(cause instanceof FaceAtCenterError ? 'face_at_center' : 'processing');
     }
@@ -52,6 +58,7 @@ export function usePhotoCapture(): PhotoCapture {
   return {
     takePhoto: (getPhotoUri) => capture.run({ name: 'camera', getPhotoUri }),
     pickPhoto: () => capture.run({ name: 'library', getPhotoUri: pickLibraryPhoto }),
+    keepPhoto: hasPhoto && !capture.isRunning ? openQuestions : null,
     isBusy: capture.isRunning,
     error,
     setError,

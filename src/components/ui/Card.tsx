@@ -20,7 +20,8 @@ export function Card({ children, accent, style }: CardProps): ReactElement {
 }
 
 interface TouchableCardProps extends CardProps {
-  label: string;
+  /** Defaults to the card's text. */
+  label?: string;
   onPress: () => void;
 }
 

@@ -19,6 +19,7 @@ import { Text } from './Text';
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface BaseSheetProps {
+  title: string;
   onClose: () => void;
   children: ReactNode;
 }
@@ -28,6 +29,7 @@ interface BaseSheetProps {
  * covers the tab bar, confines the screen reader and handles Android's back button.
  */
 export function SheetFrame({
+  title,
   onClose,
   isFullHeight = false,
   children,
@@ -37,7 +39,13 @@ export function SheetFrame({
   if (!useIsFocused()) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView>
         <BottomSheet
           accessible={false}
@@ -61,7 +69,6 @@ export function SheetFrame({
 }
 
 interface SheetProps extends BaseSheetProps {
-  title: string;
   message?: string;
 }
 
@@ -70,7 +77,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactE
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   return (
-    <SheetFrame onClose={onClose}>
+    <SheetFrame title={title} onClose={onClose}>
       <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         <View style={styles.text}>
           <Text role="heading" variant="heading">

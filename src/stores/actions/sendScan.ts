@@ -55,6 +55,8 @@ async function runUpload(services: Services, scanId: string, signal: AbortSignal
     return saveFailure({ reason: 'photo_missing' });
   }
 
+  // Stores a new install's `customerId`, because the server refuses a retry under another one.
+  await entitlementStore.saveChanges({});
   await updateScan(scanId, markAnalyzing);
   const outcome = await requestAnalysis(services, scan, signal);
   if (signal.aborted) return updateScan(scanId, resetInterruptedScan);

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { TextButton } from '@/components/ui/TextButton';
 import { useOpenSystemSettings } from '@/hooks/useOpenSystemSettings';
 import type { PhotoCapture } from '@/hooks/usePhotoCapture';
 
@@ -56,6 +57,7 @@ export function CameraPermissionState({
           />
         </Row>
       )}
+      {capture.keepPhoto && <TextButton label="Keep last photo" onPress={capture.keepPhoto} />}
     </>
   );
 

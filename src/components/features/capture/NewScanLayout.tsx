@@ -1,4 +1,4 @@
-import { Stack, usePreventRemove } from 'expo-router';
+import { Stack, usePreventRemove, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,6 +8,7 @@ import { draftStore } from '@/stores/draftStore';
 
 /** Holds Capture and Questions, and asks before unsaved answers are discarded. */
 export function NewScanLayout(): ReactElement {
+  const router = useRouter();
   const hasUnsavedAnswers = useStore(draftStore, (draft) => draft.hasUnsavedAnswers);
   const [blockedExit, setBlockedExit] = useState<{ repeat: () => void } | null>(null);
   usePreventRemove(hasUnsavedAnswers, setBlockedExit);
@@ -17,6 +18,11 @@ export function NewScanLayout(): ReactElement {
     draftStore.setState({ hasUnsavedAnswers: false });
     setBlockedExit(null);
     blockedExit?.repeat();
+  }
+
+  function resumeEditing(): void {
+    setBlockedExit(null);
+    router.navigate('/scan/new/questions');
   }
 
   return (
@@ -29,7 +35,7 @@ export function NewScanLayout(): ReactElement {
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           onConfirm={discardDraft}
-          onCancel={() => setBlockedExit(null)}
+          onCancel={resumeEditing}
         />
       )}
     </>

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { RADII, SIZES } from '@/constants/layout';
 import { SCAN_ACCESS_LABELS } from '@/content/planText';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -70,10 +71,14 @@ export function Viewfinder({ capture }: { capture: PhotoCapture }): ReactElement
         <FramingCircle />
         <Row justify="space-between">
           <IconButton icon={X} label="Close" surface="photo" onPress={goBack} />
-          <View style={styles.quota}>
-            <Text variant="caption" weight="bold" {...CAMERA_TEXT_PROPS}>
-              {SCAN_ACCESS_LABELS[access]}
-            </Text>
+          <View style={styles.status}>
+            {capture.keepPhoto ? (
+              <TextButton label="Keep last photo" color="onPhoto" onPress={capture.keepPhoto} />
+            ) : (
+              <Text variant="caption" weight="bold" {...CAMERA_TEXT_PROPS}>
+                {SCAN_ACCESS_LABELS[access]}
+              </Text>
+            )}
           </View>
         </Row>
         {capture.error ? (
@@ -110,9 +115,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
-  quota: {
+  status: {
+    minHeight: 32,
+    justifyContent: 'center',
     paddingHorizontal: 14,
-    paddingVertical: 7,
     borderRadius: RADII.full,
     backgroundColor: colors.photoControl,
   },

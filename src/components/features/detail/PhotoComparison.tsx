@@ -50,13 +50,14 @@ function ComparedPhoto({ side, chain, defaultScan }: ComparedPhotoProps): ReactE
 
   return (
     <Column isFlexible>
-      <ScanPhotoButton scan={scan}>
+      <View>
+        <ScanPhotoButton scan={scan} />
         <View style={styles.photoLabel}>
           <Text variant="caption" weight="bold" color="onPhoto">
             {formatChainPosition(chain, scan)}
           </Text>
         </View>
-      </ScanPhotoButton>
+      </View>
       <TextButton
         label={date}
         accessibilityLabel={`${date}, change the ${side} photo`}
@@ -90,6 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: SIZES.blockGap, paddingBottom: 2 },
   photoLabel: {
     position: 'absolute',
+    pointerEvents: 'none',
     left: 8,
     bottom: 8,
     paddingHorizontal: 9,

@@ -39,7 +39,7 @@ export function EmergencySheet({ reasons, onDismiss }: EmergencySheetProps): Rea
     emergencyReasons.map((reason) => REASON_TEXT[reason]).join(' ') || GENERAL_EMERGENCY_ADVICE;
 
   return (
-    <SheetFrame isFullHeight onClose={onDismiss}>
+    <SheetFrame title="Emergency" isFullHeight onClose={onDismiss}>
       <Row align="flex-start" style={styles.header}>
         <Column gap={6} isFlexible>
           <Row gap={6}>

@@ -20,13 +20,12 @@ const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 interface ScanRowProps {
   chain: ScanChain;
   now: Date;
-  /** Replaces opening the scan. */
-  onPress?: () => void;
+  isDisabled?: boolean;
   /** Offered to screen readers, which cannot swipe. */
   onDelete?: () => void;
 }
 
-export function ScanRow({ chain, now, onPress, onDelete }: ScanRowProps): ReactElement {
+export function ScanRow({ chain, now, isDisabled, onDelete }: ScanRowProps): ReactElement {
   const isCompact = useIsCompactLayout();
   const { openChain } = useScanNavigation();
   const status = getChainStatus(chain);
@@ -35,10 +34,11 @@ export function ScanRow({ chain, now, onPress, onDelete }: ScanRowProps): ReactE
 
   return (
     <Touchable
-      aria-label={[title, STATUS_TEXT[status].title, ...lines].join(', ')}
+      aria-label={[title, STATUS_TEXT[status].shortTitle, ...lines].join(', ')}
       accessibilityActions={onDelete && DELETE_ACTIONS}
       onAccessibilityAction={onDelete}
-      onPress={onPress ?? (() => openChain(chain))}
+      disabled={isDisabled}
+      onPress={() => openChain(chain)}
     >
       <Row style={styles.row}>
         <Frame size={52}>

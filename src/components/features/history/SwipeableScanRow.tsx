@@ -26,7 +26,6 @@ export const SwipeableScanRow = memo(
     const styles = useStyles();
     const swipeableRef = useRef<SwipeableMethods>(null);
     const [isSwiped, setIsSwiped] = useState(false);
-    const closeRow = (): void => swipeableRef.current?.close();
 
     return (
       <DeleteScanAction scan={chain[0]} chain={chain}>
@@ -42,9 +41,9 @@ export const SwipeableScanRow = memo(
                 aria-label="Delete"
                 aria-hidden={!isSwiped}
                 disabled={!isSwiped}
-                style={styles.deleteButton}
+                style={[styles.deleteButton, !isSwiped && styles.hidden]}
                 onPress={() => {
-                  closeRow();
+                  swipeableRef.current?.close();
                   requestDeletion();
                 }}
               >
@@ -56,12 +55,7 @@ export const SwipeableScanRow = memo(
             )}
           >
             <Card style={styles.card}>
-              <ScanRow
-                chain={chain}
-                now={now}
-                onPress={isSwiped ? closeRow : undefined}
-                onDelete={requestDeletion}
-              />
+              <ScanRow chain={chain} now={now} isDisabled={isSwiped} onDelete={requestDeletion} />
             </Card>
           </ReanimatedSwipeable>
         )}
@@ -75,6 +69,7 @@ export const SwipeableScanRow = memo(
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { marginVertical: 5, overflow: 'visible' },
   card: { paddingVertical: 0, paddingHorizontal: SIZES.blockGap },
+  hidden: { opacity: 0 },
   deleteButton: {
     alignItems: 'center',
     gap: 2,

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Frame } from '@/components/ui/Frame';
 import { Photo, type PhotoProps } from '@/components/ui/Photo';
@@ -16,12 +16,10 @@ export function ScanPhoto({ scan, fit }: { scan: Scan } & Pick<PhotoProps, 'fit'
 interface ScanPhotoButtonProps {
   scan: Scan;
   size?: number;
-  /** Drawn over the photo. */
-  children?: ReactNode;
 }
 
 /** A thumbnail that opens the full-screen photo. */
-export function ScanPhotoButton({ scan, size, children }: ScanPhotoButtonProps): ReactElement {
+export function ScanPhotoButton({ scan, size }: ScanPhotoButtonProps): ReactElement {
   const router = useRouter();
   return (
     <Touchable
@@ -30,7 +28,6 @@ export function ScanPhotoButton({ scan, size, children }: ScanPhotoButtonProps):
     >
       <Frame size={size}>
         <ScanPhoto scan={scan} />
-        {children}
       </Frame>
     </Touchable>
   );

@@ -36,13 +36,12 @@ export function TrackCard({ track }: { track: TickTrack }): ReactElement {
   return (
     <TouchableCard
       accent="teal"
-      label={[label, headline, details].join(', ')}
       onPress={() => router.navigate(`/tracks/${track.id}`)}
       style={styles.card}
     >
       <Row>
         <ProgressRing fraction={getTrackFraction(track, now)} size={50} strokeWidth={5}>
-          <Text variant="title" allowFontScaling={false}>
+          <Text aria-hidden variant="title" allowFontScaling={false}>
             {dayCount}
           </Text>
         </ProgressRing>
