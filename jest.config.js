@@ -10,14 +10,18 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/modules', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFiles: ['<rootDir>/test/support/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    // The HTTP client and the fake server need these to make progress.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // Metro takes the source. In the CommonJS build, worklets capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@shopify/react-native-skia|'),
+      pattern.replace('(?!(', '(?!(@gorhom|@shopify/react-native-skia|'),
     ),
     clearMocks: true,
     restoreMocks: true,
