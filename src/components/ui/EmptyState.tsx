@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Mascot } from '@/components/illustrations/Mascot';
 import { useHeroSize } from '@/hooks/useHeroSize';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { Badge } from './Frame';
 import { Halo } from './Halo';
@@ -30,6 +31,7 @@ export function EmptyState({
   preferredHaloSize = 238,
 }: EmptyStateProps): ReactElement {
   const haloSize = useHeroSize(preferredHaloSize);
+  const isCompact = useIsCompactLayout();
   const defaultPicture = icon ? (
     <Badge size={haloSize * 0.42}>
       <Icon icon={icon} size={haloSize * 0.17} color="teal" strokeWidth={2} />
@@ -40,8 +42,15 @@ export function EmptyState({
   return (
     <Column gap={10} justify="center" style={styles.container}>
       <Halo size={haloSize}>{renderPicture?.(haloSize) ?? defaultPicture}</Halo>
-      <Heading isCentered>{title}</Heading>
-      <Text variant="lead" color="textSecondary" isCentered style={styles.message}>
+      <Heading variant={isCompact ? 'section' : 'heading'} isCentered>
+        {title}
+      </Heading>
+      <Text
+        variant={isCompact ? 'body' : 'lead'}
+        color="textSecondary"
+        isCentered
+        style={styles.message}
+      >
         {message}
       </Text>
     </Column>

@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADII } from '@/constants/layout';
+import { RADII, SIZES } from '@/constants/layout';
 import { type Tone, TONES } from '@/constants/theme';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -32,6 +33,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { accent, tint, border } = TONES[tone];
+  const textVariant = useIsCompactLayout() ? 'caption' : 'body';
   return (
     <Row
       gap={9}
@@ -40,10 +42,10 @@ export function Notice({
     >
       <Icon icon={icon} size={19} color={accent} />
       <Column gap={2} align="flex-start" isFlexible>
-        <Text variant="bodyStrong" color={accent}>
+        <Text variant={textVariant} weight="bold" color={accent}>
           {title}
         </Text>
-        {detail !== undefined && <RichText>{detail}</RichText>}
+        {detail !== undefined && <RichText variant={textVariant}>{detail}</RichText>}
         {action}
       </Column>
       {trailingIcon && <Icon icon={trailingIcon} size={16} color={accent} />}
@@ -52,5 +54,11 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: 12, paddingVertical: 11, borderRadius: RADII.inset, borderWidth: 1 },
+  notice: {
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: 12,
+    paddingVertical: 11,
+    borderRadius: RADII.inset,
+    borderWidth: 1,
+  },
 });

@@ -6,6 +6,8 @@ import { SIZES } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 
+import { GradientFill } from './GradientFill';
+
 interface FixedScreenProps {
   header?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
@@ -22,7 +24,14 @@ export function FixedScreen({ header, footer, children }: FixedScreenProps): Rea
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.header, { paddingTop: Math.max(top, 8) + 4 }]}>{header}</View>
       {children}
-      {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom }]}>
+          <View style={styles.footerFade}>
+            <GradientFill gradient="backgroundFade" />
+          </View>
+          {footer}
+        </View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -59,5 +68,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { gap: SIZES.blockGap, paddingHorizontal: SIZES.gutter, paddingBottom: 4 },
   content: { flexGrow: 1, gap: SIZES.blockGap, padding: SIZES.gutter, paddingTop: 8 },
-  footer: { gap: 8, paddingHorizontal: SIZES.gutter, paddingTop: 8 },
+  footer: { gap: 8, paddingHorizontal: SIZES.gutter, paddingTop: 2 },
+  footerFade: {
+    position: 'absolute',
+    top: -SIZES.gutter,
+    right: 0,
+    left: 0,
+    height: SIZES.gutter,
+    pointerEvents: 'none',
+  },
 }));

@@ -23,7 +23,7 @@ export function ScanCard({ hasScans }: { hasScans: boolean }): ReactElement {
 
   return (
     <Card accent="brand" style={styles.card}>
-      <View style={styles.mascot}>
+      <View style={[styles.mascot, { margin: -mascotSize * 0.2 }]}>
         <Halo size={mascotSize * 1.65}>
           <Mascot size={mascotSize} />
         </Halo>
@@ -45,5 +45,5 @@ export function ScanCard({ hasScans }: { hasScans: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
-  mascot: { position: 'absolute', top: -22, right: -26 },
+  mascot: { position: 'absolute', top: 0, right: 0 },
 });

@@ -52,9 +52,6 @@ export function CircleControls({ imageSize, editor }: CircleControlsProps): Reac
         value={activeCircle}
         onChange={editor.selectCircle}
       />
-      <Text color="textSecondary" isCentered>
-        {instruction}
-      </Text>
       <Row gap={0} justify="space-between">
         {STEPS.map((step) => (
           <IconButton
@@ -66,6 +63,9 @@ export function CircleControls({ imageSize, editor }: CircleControlsProps): Reac
           />
         ))}
       </Row>
+      <Text color="textSecondary" isCentered>
+        {instruction}
+      </Text>
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SIZES } from '@/constants/layout';
 import { CIRCLE_NAMES, getDisplayScale } from '@/domain/measurementGeometry';
@@ -10,8 +11,8 @@ import type { Scan } from '@/types/scan';
 import { AdjustableCircle } from './AdjustableCircle';
 import { ScanPhoto } from '../scan/ScanPhoto';
 
-/** Leaves room for the stepper buttons below the photo. */
-const MAX_HEIGHT_RATIO = 0.43;
+/** The header, stepper buttons and footer, which must stay in view beside the photo. */
+const CONTROLS_HEIGHT = 330;
 
 interface MeasureCanvasProps {
   scan: Scan;
@@ -21,10 +22,11 @@ interface MeasureCanvasProps {
 export function MeasureCanvas({ scan, editor }: MeasureCanvasProps): ReactElement {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const { imageSize } = scan;
   const scale = getDisplayScale(imageSize, {
     width: width - 2 * SIZES.gutter,
-    height: height * MAX_HEIGHT_RATIO,
+    height: Math.min(height - insets.top - insets.bottom - CONTROLS_HEIGHT, height / 2),
   });
 
   return (

@@ -47,7 +47,7 @@ export function PaywallFooter({ paywall, plan }: PaywallFooterProps): ReactEleme
           isCentered
           maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
         >
-          Renews at this price until you cancel in your store.
+          Renews automatically. Cancel any time in your store.
         </Text>
         <Row gap={0} justify="space-evenly" canWrap>
           <TextButton

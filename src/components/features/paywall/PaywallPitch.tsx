@@ -14,7 +14,7 @@ import { CulpritBadge } from '../culprits/CulpritPicture';
 
 const BENEFITS = ['Scan for everyone you look after', 'Add follow-up photos as it heals'];
 
-/** On a shorter screen the picture would push the prices out of view. */
+/** On a shorter screen the picture and benefits would push the prices out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 760;
 
 export function PaywallPitch({ hasMascot }: { hasMascot: boolean }): ReactElement {
@@ -35,11 +35,13 @@ export function PaywallPitch({ hasMascot }: { hasMascot: boolean }): ReactElemen
       <Heading variant={isTall ? 'display' : 'heading'} isCentered>
         {'Every bite,\n**unlimited scans.**'}
       </Heading>
-      <Column gap={6}>
-        <BulletList icon={Check} items={BENEFITS} />
-      </Column>
+      {isTall && (
+        <Column gap={6} style={styles.benefits}>
+          <BulletList icon={Check} items={BENEFITS} />
+        </Column>
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ pitch: { flexGrow: 1 } });
+const styles = StyleSheet.create({ pitch: { flexGrow: 1 }, benefits: { paddingTop: 4 } });

@@ -64,9 +64,9 @@ export function PaywallScreen(): ReactElement {
   }
   return (
     <Screen header={header} footer={<PaywallFooter paywall={paywall} plan={selectedPlan} />}>
+      <WarningBanner reasons={reasons} />
       <PaywallPitch hasMascot={reasons.length === 0} />
       <PlanOptions paywall={paywall} selectedPlan={selectedPlan} onSelect={setSelectedPlanId} />
-      <WarningBanner reasons={reasons} />
       <Footnote icon={ShieldCheck}>Emergency help and guides are always free.</Footnote>
     </Screen>
   );

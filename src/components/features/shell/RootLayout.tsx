@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/ToastHost';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -17,11 +18,13 @@ export function RootLayout(): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView style={styles.root}>
-      <QueryClientProvider client={queryClient}>
-        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-        <StartupGate />
-        <ToastHost />
-      </QueryClientProvider>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+          <StartupGate />
+          <ToastHost />
+        </QueryClientProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
