@@ -28,7 +28,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'captureScreenshots.ts', use: { deviceScaleFactor: 2 } },
-    { name: 'benchmark', testDir: 'test/benchmarks', testMatch: 'timeScreens.ts' },
+    { name: 'benchmark', testDir: 'test/benchmarks', testMatch: '*.benchmark.ts' },
   ],
   webServer: [
     {
