@@ -1,10 +1,12 @@
 """Turns an untrusted upload into the one form that is stored and analysed."""
 
+from contextlib import suppress
 from io import BytesIO
 
 from django.conf import settings
 from PIL import Image, ImageOps, UnidentifiedImageError
 
+from scans.color_profiles import convert_mode, convert_to_srgb
 from scans.errors import ImageTooLargeError, InvalidImageError
 
 # Pillow's JPEG plugin also opens multi-picture files, at their first picture.
@@ -17,10 +19,12 @@ MAX_EDGE_PX = 1024
 MIN_DRAFT_EDGE_PX = 1000
 # Halves the quantisation steps of the app's quality 80, so re-encoding adds almost no error.
 JPEG_QUALITY = 90
+# The mode that a colour profile describes, for each file mode where it is not RGB.
+PROFILE_MODES = {"1": "L", "L": "L", "LA": "L", "I;16": "L", "CMYK": "CMYK"}
 
 
 def normalize_upload(upload: bytes) -> bytes:
-    """Returns `upload` as an upright RGB JPEG of at most MAX_EDGE_PX, without metadata."""
+    """Returns `upload` as an upright sRGB JPEG of at most MAX_EDGE_PX, without metadata."""
     image = _decode_upload(upload)
     # Pillow would copy the comment in `info` to the new file.
     image.info.clear()
@@ -54,8 +58,10 @@ def _decode_pixels(image: Image.Image) -> Image.Image:
         raise Image.DecompressionBombError
     image.draft("RGB", _limit_size(image.size, MIN_DRAFT_EDGE_PX))
     image.load()
-    ImageOps.exif_transpose(image, in_place=True)
-    return _resize_to_rgb(image, _limit_size(image.size, MAX_EDGE_PX))
+    # Damaged EXIF raises many types of error, and is no reason to refuse intact pixels.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+    return _resize_to_srgb(image, _limit_size(image.size, MAX_EDGE_PX))
 
 
 def _limit_size(size: tuple[int, int], max_edge_px: int) -> tuple[int, int]:
@@ -64,13 +70,15 @@ def _limit_size(size: tuple[int, int], max_edge_px: int) -> tuple[int, int]:
     return width, height
 
 
-def _resize_to_rgb(image: Image.Image, size: tuple[int, int]) -> Image.Image:
+def _resize_to_srgb(image: Image.Image, size: tuple[int, int]) -> Image.Image:
     if image.mode == "I;16":
         # `convert` clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 257)
-    mode = "RGBA" if image.has_transparency_data else "RGB"
-    resized = (image if image.mode == mode else image.convert(mode)).resize(size, reducing_gap=2)
-    if mode == "RGB":
-        return resized
+    profile_mode = PROFILE_MODES.get(image.mode, "RGB")
+    resize_mode = "RGBA" if image.has_transparency_data else profile_mode
+    resized = convert_mode(image, resize_mode).resize(size, reducing_gap=2)
+    srgb_image = convert_to_srgb(convert_mode(resized, profile_mode), image.info.get("icc_profile"))
+    if resize_mode != "RGBA":
+        return srgb_image
     # Dropping the alpha channel would reveal the pixels of an area that the user erased.
-    return Image.alpha_composite(Image.new("RGBA", size, "gray"), resized).convert("RGB")
+    return Image.composite(srgb_image, Image.new("RGB", size, "gray"), resized.getchannel("A"))

@@ -1,5 +1,6 @@
 from io import BytesIO
 from pathlib import Path
+from unittest.mock import patch
 from uuid import uuid4
 
 from django.core.files.uploadedfile import SimpleUploadedFile
@@ -9,6 +10,7 @@ from PIL import Image
 
 from scans import image_store
 from scans.models import Scan
+from scans.uploads import normalize_upload
 from tests.photos import BITE_PHOTO
 from topology.api_client import build_scan_fields
 
@@ -31,6 +33,17 @@ def get_error(response):
     """Returns the status, code and field of a response that has exactly one error."""
     [error] = response.json()["errors"]
     return response.status_code, error["code"], error["field"]
+
+
+def run_before_call(callback, owner, function_name):
+    """Returns a patch that calls `callback` before each call of the named function."""
+    function = getattr(owner, function_name)
+
+    def call_both(*arguments):
+        callback()
+        return function(*arguments)
+
+    return patch.object(owner, function_name, call_both)
 
 
 def create_stored_scan(age):
@@ -58,3 +71,7 @@ def encode_image(image, image_format="JPEG", **options):
     output = BytesIO()
     image.save(output, image_format, **{"quality": 95, **options})
     return output.getvalue()
+
+
+def open_normalized(upload):
+    return Image.open(BytesIO(normalize_upload(upload)))

@@ -1,22 +1,27 @@
-from io import BytesIO
+import struct
 from unittest.mock import patch
 
 import numpy as np
 import pytest
 from PIL import ExifTags, Image, ImageFile
 
-from scans.uploads import normalize_upload
 from tests.api.support import (
     encode_image,
     get_error,
     list_stored_images,
     open_bite_image,
+    open_normalized,
     post_scan,
 )
 from tests.photos import BITE_PHOTO
 
 MAX_MEAN_PIXEL_ERROR = 2
 SECRET = b"51.5007N-0.1246W"
+CORRUPT_EXIF = b"Exif\0\0not a TIFF header"
+# Orientation 6, and an XResolution that is text instead of a rational number.
+MISTYPED_EXIF = b"Exif\0\0MM\0*" + struct.pack(
+    ">IH HHIH2x HHI4s 4x", 8, 2, 0x112, 3, 1, 6, 0x11A, 2, 3, b"72"
+)
 
 
 def build_asymmetric_image():
@@ -31,13 +36,9 @@ def build_exif(tag, value):
     return exif
 
 
-def encode_rotated(image, image_format):
-    exif = build_exif(ExifTags.Base.Orientation, 6)
+def encode_rotated(image, image_format, exif=None):
+    exif = exif or build_exif(ExifTags.Base.Orientation, 6)
     return encode_image(image.transpose(Image.Transpose.ROTATE_90), image_format, exif=exif)
-
-
-def open_normalized(upload):
-    return Image.open(BytesIO(normalize_upload(upload)))
 
 
 def get_mean_pixel_error(image, expected_image):
@@ -55,6 +56,11 @@ COLOR_ENCODERS = {
     "rotated_cmyk": lambda image: encode_rotated(image.convert("CMYK"), "JPEG"),
     "rotated_png": lambda image: encode_rotated(image, "PNG"),
     "rotated_webp": lambda image: encode_rotated(image, "WEBP"),
+    "rotated_with_mistyped_exif": lambda image: encode_rotated(image, "JPEG", MISTYPED_EXIF),
+    "corrupt_exif": lambda image: encode_image(image, dpi=(72, 72), exif=CORRUPT_EXIF),
+    "animated_webp": lambda image: encode_image(
+        image, "WEBP", save_all=True, append_images=[Image.new("RGB", image.size)]
+    ),
     "png": lambda image: encode_image(image, "PNG"),
     "png_with_alpha": lambda image: encode_image(image.convert("RGBA"), "PNG"),
     "webp": lambda image: encode_image(image, "WEBP"),
