@@ -8,20 +8,23 @@ from scans.consumers import ScanEventsConsumer
 from scans.views import HealthView, ScanCollectionView, ScanView
 
 
-class CaseInsensitiveUUIDConverter(UUIDConverter):
-    regex = UUIDConverter.regex.replace("a-f", "a-fA-F")
+class LenientUUIDConverter(UUIDConverter):
+    """Accepts what the `scanId` field does, such as uppercase or no hyphens."""
+
+    # `to_python` raises ValueError for anything else, which Django treats as no match.
+    regex = "[^/]+"
 
 
-register_converter(CaseInsensitiveUUIDConverter, "any_case_uuid")
+register_converter(LenientUUIDConverter, "lenient_uuid")
 
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("v1/scans", ScanCollectionView.as_view()),
-    path("v1/scans/<any_case_uuid:pk>", ScanView.as_view()),
+    path("v1/scans/<lenient_uuid:pk>", ScanView.as_view()),
 ]
 # Channels reuses Django's URL functions, whose stubs accept only HTTP views.
 websocket_urlpatterns: list[Any] = [
-    path("v1/scans/<any_case_uuid:pk>/events", ScanEventsConsumer.as_asgi()),  # type: ignore[arg-type]
+    path("v1/scans/<lenient_uuid:pk>/events", ScanEventsConsumer.as_asgi()),  # type: ignore[arg-type]
     re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type]
 ]
 

@@ -41,7 +41,7 @@ def handle_api_exception(error: Exception, _context: dict[str, Any]) -> JsonResp
     if isinstance(error, APIException):
         return _build_response(error.status_code, ErrorCode.INVALID_REQUEST, str(error))
     if isinstance(error, SuspiciousOperation):
-        return _build_response(HTTPStatus.BAD_REQUEST, ErrorCode.INVALID_REQUEST, str(error))
+        return build_invalid_request_response(str(error))
     for service_name, error_classes in SERVICE_ERRORS.items():
         if isinstance(error, error_classes):
             logger.error("The %s is unavailable: %r", service_name, error)
@@ -50,7 +50,7 @@ def handle_api_exception(error: Exception, _context: dict[str, Any]) -> JsonResp
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return _build_response(HTTPStatus.BAD_REQUEST, ErrorCode.INVALID_REQUEST, "malformed request")
+    return build_invalid_request_response("malformed request")
 
 
 def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
@@ -63,11 +63,8 @@ def handle_server_error(request: HttpRequest) -> JsonResponse:
     return _build_response(status, ErrorCode.INTERNAL_ERROR, "internal server error")
 
 
-def _build_response(
-    status: int, code: ErrorCode, message: str, field: str | None = None
-) -> JsonResponse:
-    item = ErrorItem(code=code, field=field, message=message)
-    return JsonResponse({"errors": [item]}, status=status)
+def build_invalid_request_response(message: str) -> JsonResponse:
+    return _build_response(HTTPStatus.BAD_REQUEST, ErrorCode.INVALID_REQUEST, message)
 
 
 def build_scan_error_response(error: ScanError) -> JsonResponse:
@@ -75,6 +72,13 @@ def build_scan_error_response(error: ScanError) -> JsonResponse:
     if error.retry_after_seconds is not None:
         response["Retry-After"] = error.retry_after_seconds
     return response
+
+
+def _build_response(
+    status: int, code: ErrorCode, message: str, field: str | None = None
+) -> JsonResponse:
+    item = ErrorItem(code=code, field=field, message=message)
+    return JsonResponse({"errors": [item]}, status=status)
 
 
 def _list_field_errors(error: ValidationError) -> list[ErrorItem]:

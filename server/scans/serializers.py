@@ -5,6 +5,7 @@
 from typing import Any
 
 from django.http import QueryDict
+from django.utils.datastructures import MultiValueDict
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 from rest_framework.exceptions import ErrorDetail
@@ -35,18 +36,29 @@ class ScanRequestSerializer(serializers.Serializer[None]):
     )
 
     def to_internal_value(self, data: QueryDict) -> Any:
-        # REST framework ignores unknown fields, so `symptoms[]` would lose an emergency symptom.
+        # REST framework passes a plain dict for a request without a body.
+        data = data or QueryDict()
+        self._validate_field_names(data)
+        trimmed_data = {
+            name: [value.strip() if isinstance(value, str) else value for value in values]
+            for name, values in data.lists()
+        }
+        return super().to_internal_value(MultiValueDict(trimmed_data))
+
+    def _validate_field_names(self, data: QueryDict) -> None:
+        """REST framework ignores what this refuses, which could lose an emergency symptom."""
         errors = {}
-        for name in data:
-            values = data.getlist(name)
+        for name, values in data.lists():
             if name not in self.fields:
                 message = f"Unknown field, expected one of {', '.join(self.fields)}."
                 errors[name] = [ErrorDetail(message, ErrorCode.UNKNOWN_FIELD)]
             elif len(values) > 1 and not isinstance(self.fields[name], serializers.ListField):
                 errors[name] = [ErrorDetail(f"Expected one value, got {len(values)}.")]
+        for name in self.context["request"].query_params:
+            message = "Unknown query parameter, expected every field in the multipart body."
+            errors[name] = [ErrorDetail(message, ErrorCode.UNKNOWN_FIELD)]
         if errors:
             raise serializers.ValidationError(errors)
-        return super().to_internal_value(data)
 
 
 class RankedCulpritSerializer(serializers.Serializer[dict[str, Any]]):

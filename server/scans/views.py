@@ -58,7 +58,7 @@ class ScanCollectionView(APIView):
     def post(self, request: Request) -> Response:
         validate_body_length(request.headers)
         rate_limits.limit_scans_by_address(request)
-        serializer = ScanRequestSerializer(data=request.data)
+        serializer = ScanRequestSerializer(data=request.data, context={"request": request})
         serializer.is_valid(raise_exception=True)
         fields = serializer.validated_data
         rate_limits.limit_scans_by_customer(fields["customerId"])

@@ -38,6 +38,8 @@ DELETE_RATE_LIMIT_PER_IP = env.str("DELETE_RATE_LIMIT_PER_IP", default="6000/hou
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": [],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "scans.negotiation.SingleRendererNegotiation",
+    "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_PERMISSION_CLASSES": [],
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.MultiPartParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
@@ -99,5 +101,9 @@ LOGGING = {
         "mail": {"class": "config.error_mail.TracebackEmailHandler", "level": "ERROR"},
     },
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
-    "loggers": {"django": {"handlers": ["mail"]}},
+    "loggers": {
+        # Removes Django's own mail handler, which also reports each request for another host.
+        "django": {"handlers": []},
+        "django.request": {"handlers": ["mail"]},
+    },
 }

@@ -22,6 +22,12 @@ async def open_socket(path):
     return socket, (await socket.receive_output(TIMEOUT_SECONDS))["type"]
 
 
+async def receive_error(request):
+    """Returns the response's status and error code."""
+    start, body = [await request.receive_output(TIMEOUT_SECONDS) for _ in range(2)]
+    return start["status"], json.loads(body["body"])["errors"][0]["code"]
+
+
 async def test_socket_opened_before_the_upload_gets_only_the_stage_names():
     scan_id = uuid4()
     socket, _ = await open_socket(f"/v1/scans/{scan_id}/events")
@@ -82,6 +88,16 @@ async def test_unbounded_body_is_refused_before_its_first_byte(path, header, exp
     assert response_start["status"] == expected_status
 
 
+async def test_malformed_content_type_is_an_invalid_request():
+    header = (b"content-type", b"multipart/form-data; boundary*=unknown'en'%41")
+    scope = {"type": "http", "method": "POST", "path": "/v1/scans", "headers": [header]}
+    request = ApplicationCommunicator(application, scope)
+
+    await request.send_input({"type": "http.request"})
+
+    assert await receive_error(request) == (400, "invalid_request")
+
+
 async def test_blocked_view_is_answered_once_with_a_503(settings, monkeypatch):
     settings.RESPONSE_TIMEOUT_SECONDS = 0
     may_continue = Event()
@@ -90,9 +106,9 @@ async def test_blocked_view_is_answered_once_with_a_503(settings, monkeypatch):
     request = ApplicationCommunicator(application, scope)
 
     await request.send_input({"type": "http.request"})
-    start, body = [await request.receive_output(TIMEOUT_SECONDS) for _ in range(2)]
+    error = await receive_error(request)
     may_continue.set()
     await request.wait(TIMEOUT_SECONDS)
 
-    assert (start["status"], json.loads(body["body"])["errors"][0]["code"]) == (503, "unavailable")
+    assert error == (503, "unavailable")
     assert request.output_queue.empty()

@@ -13,6 +13,7 @@ from tests.api.support import (
     get_error,
     list_stored_images,
     post_scan,
+    run_before_call,
 )
 from tests.photos import DARK_PHOTO
 
@@ -22,23 +23,17 @@ def assert_nothing_is_stored():
     assert not Scan.objects.exists()
 
 
-def delete_before_call(owner, function_name, scan_id):
-    function = getattr(owner, function_name)
-
-    def delete_and_call(*arguments):
-        services.delete_scan(scan_id)
-        return function(*arguments)
-
-    return patch.object(owner, function_name, delete_and_call)
-
-
 def fail_deletions(failure_count):
     storage = image_store.get_storage()
     effects = [OSError] * failure_count + [DEFAULT]
     return patch.object(storage, "delete", wraps=storage.delete, side_effect=effects)
 
 
-@pytest.mark.parametrize("format_id", [str.lower, str.upper])
+@pytest.mark.parametrize(
+    "format_id",
+    [str.lower, str.upper, lambda scan_id: scan_id.replace("-", "")],
+    ids=["lowercase", "uppercase", "without_hyphens"],
+)
 def test_delete_removes_the_image_and_the_row(format_id):
     scan_id = post_scan().json()["scanId"]
 
@@ -80,7 +75,7 @@ def test_upload_that_arrives_after_its_delete_is_analysed_but_not_retained():
 def test_delete_during_a_scan_leaves_nothing(owner, function_name):
     scan_id = uuid4()
 
-    with delete_before_call(owner, function_name, scan_id):
+    with run_before_call(lambda: services.delete_scan(scan_id), owner, function_name):
         response = post_scan(scanId=scan_id)
 
     assert get_error(response) == (410, "scan_deleted", "scanId")

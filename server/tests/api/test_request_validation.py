@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.api.support import get_error, list_stored_images, post_scan
+from tests.api.support import build_form, get_error, list_stored_images, post_scan
+from topology.api_client import build_scan_fields
 
 
 @pytest.mark.parametrize(
@@ -44,10 +45,40 @@ def test_unknown_field_is_refused(field):
     assert get_error(response) == (400, "unknown_field", field)
 
 
+def test_query_parameter_is_refused(client):
+    response = client.post("/v1/scans?symptoms=difficulty_breathing", build_form())
+
+    assert get_error(response) == (400, "unknown_field", "symptoms")
+
+
+def test_whitespace_around_a_value_is_ignored():
+    fields = build_scan_fields(symptoms="fever")
+    expected_result = post_scan(**fields).json()
+
+    result = post_scan(**{name: f" {value}\n" for name, value in fields.items()}).json()
+
+    assert result == expected_result
+
+
+def test_response_is_json_whatever_the_accept_header(client):
+    assert client.get("/health", headers={"Accept": "text/plain"}).json() == {"status": "ok"}
+
+
+def test_options_request_is_refused(client):
+    assert get_error(client.options("/v1/scans")) == (405, "invalid_request", None)
+
+
 def test_every_invalid_field_is_reported():
     errors = post_scan(bodySite="elbow", hoursSinceNoticed=900).json()["errors"]
 
     assert [error["field"] for error in errors] == ["bodySite", "hoursSinceNoticed"]
+
+
+def test_request_without_a_body_names_the_required_fields(client):
+    errors = client.generic("POST", "/v1/scans").json()["errors"]
+
+    field_names = [error["field"] for error in errors]
+    assert field_names == ["image", "bodySite", "hoursSinceNoticed", "customerId"]
 
 
 def test_too_many_fields_are_refused():
