@@ -24,6 +24,8 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database["OPTIONS"] = {
         "connect_timeout": SERVICE_TIMEOUT_SECONDS,
         "tcp_user_timeout": SERVICE_TIMEOUT_SECONDS * 1000,
+        # PostgreSQL logs the text of a failed statement, which would otherwise hold the symptoms.
+        "server_side_binding": True,
         # ASGI runs each request in a new thread, so only a pool can reuse connections.
         "pool": {
             "min_size": 1,

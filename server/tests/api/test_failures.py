@@ -2,10 +2,11 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import kombu.exceptions
+import psycopg
 import pytest
 import redis
 from botocore.exceptions import EndpointConnectionError
-from django.db import OperationalError
+from django.db import OperationalError, connection
 from django.test import Client
 
 from classifier.analyzer import Analyzer
@@ -48,6 +49,16 @@ def test_503_sends_no_mail(mailoutbox):
     assert mailoutbox == []
 
 
+def test_request_for_another_host_sends_no_mail(client, settings, mailoutbox):
+    settings.ALLOWED_HOSTS = ["api.example.com"]
+    settings.MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+    settings.SECURE_SSL_REDIRECT = True
+
+    response = client.get("/", headers={"Host": "other.example.com"})
+
+    assert (response.status_code, mailoutbox) == (400, [])
+
+
 def test_unexpected_error_has_the_shared_shape():
     with patch("scans.image_store.save_image", side_effect=RuntimeError):
         assert get_error(post_private_scan()) == (500, "internal_error", None)
@@ -73,6 +84,25 @@ def test_logs_hold_no_request_data(caplog):
 
     assert "inference failed" in caplog.text
     assert find_private_values(caplog.text) == []
+
+
+def test_sql_that_postgresql_may_log_holds_no_request_data():
+    statements = []
+
+    def record_statement(execute, sql, parameters, many, context):
+        result = execute(sql, parameters, many, context)
+        query = "SELECT query FROM pg_stat_activity WHERE pid = %s"
+        statements.extend(observer.execute(query, [connection.connection.info.backend_pid]))
+        return result
+
+    with (
+        psycopg.connect(**connection.get_connection_params(), autocommit=True) as observer,
+        connection.execute_wrapper(record_statement),
+    ):
+        post_private_scan()
+
+    assert "INSERT" in str(statements)
+    assert find_private_values(str(statements)) == []
 
 
 def test_health_reports_readiness(client):
