@@ -1,9 +1,11 @@
 """The worker's part of a scan."""
 
+from contextlib import closing
 from dataclasses import asdict
 from io import BytesIO
 from uuid import UUID
 
+from django.db import connection
 from PIL import Image
 
 from classifier.analyzer import load_analyzer
@@ -14,7 +16,9 @@ from scans.models import Scan
 
 def analyze_stored_scan(scan_id: UUID) -> Quality | None:
     """Stores the analysis unless there is one. Returns None if the scan or its image is gone."""
-    scan = Scan.objects.filter(id=scan_id).first()
+    # In development, concurrent tasks share the API's pool and would exhaust it during inference.
+    with closing(connection):
+        scan = Scan.objects.filter(id=scan_id).first()
     if scan is None:
         return None
     if scan.analysis is None:

@@ -13,6 +13,7 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import connection
+from django.utils import timezone
 
 from classifier.types import Answers
 from scans import image_store, messaging, tasks
@@ -73,13 +74,22 @@ def _get_or_create_scan(scan_id: UUID, customer_id: UUID, upload: bytes, answers
         "symptoms": sorted(answers.symptoms),
     }
     with closing(connection):
-        scan, _ = Scan.objects.get_or_create(id=scan_id, defaults=fields)
+        scan, is_new = Scan.objects.get_or_create(id=scan_id, defaults=fields)
     # Returning the stored analysis for changed answers could hide a new emergency symptom.
     if any(getattr(scan, name) != value for name, value in fields.items()):
         raise ScanIdConflictError(
             f"scanId {scan_id} is in use with another customerId, image or answers"
         )
+    if not is_new and scan.analysis is None:
+        _restart_retention(scan_id)
     return scan
+
+
+def _restart_retention(scan_id: UUID) -> None:
+    """A retry stores the image again, which would be orphaned if its row expired meanwhile."""
+    with closing(connection):
+        if not Scan.objects.filter(id=scan_id).update(created_at=timezone.now()):
+            raise UnavailableError(f"scan {scan_id} was removed during its retry")
 
 
 def _repeat_earlier_deletion(scan_id: UUID) -> None:

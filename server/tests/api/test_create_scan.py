@@ -8,7 +8,7 @@ from django.db import connection
 from classifier.analyzer import Analyzer, load_analyzer
 from scans import tasks
 from scans.models import Scan
-from tests.api.support import get_error, list_stored_images, post_scan
+from tests.api.support import get_error, list_stored_images, post_scan, run_before_call
 from tests.photos import BLURRY_PHOTO, DARK_PHOTO
 from topology.api_client import build_scan_fields
 
@@ -140,6 +140,17 @@ def test_request_holds_no_database_connection_while_it_waits(settings):
 
     with patch.object(tasks.analyze_scan, "apply_async") as apply_async:
         apply_async.side_effect = lambda *_, **__: held_connections.append(connection.connection)
+        post_scan()
+
+    assert held_connections == [None]
+
+
+def test_task_holds_no_database_connection_during_inference():
+    held_connections = []
+
+    with run_before_call(
+        lambda: held_connections.append(connection.connection), Analyzer, "analyze_image"
+    ):
         post_scan()
 
     assert held_connections == [None]

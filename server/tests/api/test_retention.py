@@ -4,9 +4,17 @@ from unittest.mock import DEFAULT, patch
 import pytest
 from django.utils import timezone
 
+from classifier.analyzer import Analyzer
 from scans import image_store, retention, tasks
 from scans.models import Scan, ScanDeletion
-from tests.api.support import create_stored_scan, delete_scan, list_stored_images
+from tests.api.support import (
+    create_stored_scan,
+    delete_scan,
+    list_stored_images,
+    post_scan,
+    run_before_call,
+)
+from topology.api_client import build_scan_fields
 
 EXPIRED_AGE = timedelta(hours=23, minutes=1)
 OVERDUE_AGE = timedelta(hours=23, minutes=30)
@@ -45,6 +53,29 @@ def test_undeletable_image_keeps_its_row_and_blocks_no_later_batch(monkeypatch):
 
     assert list(Scan.objects.all()) == [undeletable_scan]
     assert len(list_stored_images()) == 1
+
+
+def test_cleanup_during_the_retry_of_an_expired_scan_orphans_no_image():
+    fields = build_scan_fields()
+    with patch.object(Analyzer, "analyze_image", side_effect=RuntimeError):
+        post_scan(**fields)
+    Scan.objects.update(created_at=timezone.now() - EXPIRED_AGE)
+
+    with run_before_call(retention.delete_expired_scans, image_store, "save_image"):
+        response = post_scan(**fields)
+
+    assert (response.status_code, Scan.objects.count(), len(list_stored_images())) == (200, 1, 1)
+
+
+def test_retry_of_an_analysed_scan_does_not_extend_its_retention():
+    fields = build_scan_fields()
+    post_scan(**fields)
+    Scan.objects.update(created_at=timezone.now() - EXPIRED_AGE)
+    post_scan(**fields)
+
+    tasks.delete_expired_scans.delay()
+
+    assert list_stored_images() == []
 
 
 def test_failed_cleanup_is_retried():
