@@ -21,9 +21,9 @@ from topology.processes import (
 )
 
 
-def build_command(port):
-    arguments = f"--host={LOOPBACK_ADDRESS} --port={port} --settings=config.settings.development"
-    return [sys.executable, "manage.py", "run_development_server", *arguments.split()]
+def build_command(arguments):
+    settings_argument = "--settings=config.settings.development"
+    return [sys.executable, "manage.py", *arguments.split(), settings_argument]
 
 
 @contextmanager
@@ -36,8 +36,12 @@ def run_server_without_database(directory):
             "CLEANUP_INTERVAL_SECONDS": "1",
             "DATABASE_URL": database.url,
             "MEDIA_ROOT": str(directory),
+            # A developer's `.env` may have lower limits.
+            "SCAN_RATE_LIMIT_PER_CUSTOMER": "100/hour",
+            "SCAN_RATE_LIMIT_PER_IP": "100/hour",
         }
-        process = ManagedProcess(build_command(port), os.environ | variables, directory / "log")
+        command = build_command(f"run_development_server --host={LOOPBACK_ADDRESS} --port={port}")
+        process = ManagedProcess(command, os.environ | variables, directory / "log")
         process.start()
         try:
             wait_until(client.is_ready, "GET /health succeeds")
@@ -95,11 +99,11 @@ def test_signal_stops_the_server(tmp_path, signal_number):
 
 
 def test_unreachable_database_gives_one_line_and_a_failure():
-    port, closed_port = find_free_ports(2)
+    [closed_port] = find_free_ports(1)
     variables = {"DATABASE_URL": f"postgres://{LOOPBACK_ADDRESS}:{closed_port}/weltwise"}
 
     result = subprocess.run(
-        build_command(port),
+        build_command("create_database"),
         cwd=SERVER_DIRECTORY,
         env=os.environ | variables,
         capture_output=True,

@@ -3,9 +3,9 @@ from concurrent.futures import ThreadPoolExecutor
 import psycopg
 import pytest
 
-from tests.photos import BITE_PHOTO
+from tests.integration.support import create_client_with_new_address, wait_until_scan_succeeds
 from topology.deployment import create_deployment
-from topology.processes import TopologyError, wait_until
+from topology.processes import TopologyError
 
 VARIABLES = {
     "CLEANUP_INTERVAL_SECONDS": "2",
@@ -15,7 +15,6 @@ VARIABLES = {
     "WEB_CONCURRENCY": "2",
     "WORKER_CONCURRENCY": "2",
 }
-client_addresses = (f"192.0.2.{index}" for index in range(1, 255))
 
 
 @pytest.fixture(scope="session")
@@ -32,8 +31,7 @@ def session_deployment():
 def deployment(session_deployment):
     """Restarts whatever the previous test killed or paused."""
     session_deployment.start_processes()
-    with create_client_with_new_address(session_deployment) as client:
-        wait_until(lambda: client.post_scan(BITE_PHOTO).is_success, "the worker answers")
+    wait_until_scan_succeeds(session_deployment)
     return session_deployment
 
 
@@ -53,9 +51,3 @@ def database(deployment):
 def executor():
     with ThreadPoolExecutor(16) as executor:
         yield executor
-
-
-def create_client_with_new_address(deployment):
-    client = deployment.create_client()
-    client.headers["X-Forwarded-For"] = next(client_addresses)
-    return client

@@ -13,6 +13,7 @@ from tests.integration.support import (
     list_images,
     open_events_socket,
     receive_stage,
+    wait_until_scan_succeeds,
 )
 from tests.photos import BITE_PHOTO, DARK_PHOTO
 from topology.api_client import build_scan_fields
@@ -34,6 +35,7 @@ def fields():
 def assert_recovery(deployment, client, database, fields):
     def assert_retry_succeeds_and_nothing_outlives_cleanup():
         deployment.start_processes()
+        wait_until_scan_succeeds(deployment)
         response = client.post_scan(BITE_PHOTO, fields)
         assert response.status_code == 200, response.text
         assert_cleanup_empties_bucket(deployment, database)
@@ -44,6 +46,9 @@ def assert_recovery(deployment, client, database, fields):
 @pytest.fixture
 def queued_request(deployment, client, executor, fields):
     """A request that has stored its image while the worker is paused."""
+    # Periodic tasks queued before the scan's could occupy both processes in `block_running_task`.
+    deployment.beat.send_signal(signal.SIGSTOP)
+    wait_until_scan_succeeds(deployment)
     deployment.worker.send_signal(signal.SIGSTOP)
     request = executor.submit(client.post_scan, BITE_PHOTO, fields)
     wait_until(lambda: list_images(deployment, fields["scanId"]), "the image is stored")
@@ -140,7 +145,11 @@ def test_concurrent_requests_with_one_scan_id_share_one_result(
     assert {(response.status_code, response.text) for response in responses} == {
         (200, responses[0].text)
     }
-    assert len(list_images(deployment, fields["scanId"])) == expected_image_count
+    # A request can return another's result before its own task has deleted its copy.
+    wait_until(
+        lambda: len(list_images(deployment, fields["scanId"])) == expected_image_count,
+        f"the bucket has {expected_image_count} images of the scan",
+    )
     assert_cleanup_empties_bucket(deployment, database)
 
 

@@ -10,7 +10,7 @@ from tests.integration.support import (
     list_images,
     open_events_socket,
     receive_stage,
-    set_age_of_all_rows,
+    set_minimum_row_age,
 )
 from tests.photos import BITE_PHOTO, DARK_PHOTO
 from topology.api_client import build_scan_fields
@@ -72,7 +72,7 @@ def test_operators_get_mail_while_storage_blocks_the_cleanup(deployment, databas
     deployment.garage.process.kill()
     earlier_paths = set(deployment.mail_directory.glob("*"))
 
-    set_age_of_all_rows(database, "23.5 hours")
+    set_minimum_row_age(database, "23.5 hours")
 
     def has_overdue_mail():
         paths = set(deployment.mail_directory.glob("*")) - earlier_paths

@@ -8,6 +8,8 @@ from psycopg import sql
 
 class Command(BaseCommand):
     help = "Creates the database that DATABASE_URL names, unless it exists."
+    # The checks import the views and onnxruntime, which takes seconds before every `npm run dev`.
+    requires_system_checks = []
 
     def handle(self, *args: Any, **options: Any) -> None:
         parameters = connection.get_connection_params()
