@@ -46,5 +46,6 @@ export const TEXT_STYLES = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Limits text in headers, tab bars and rings, which cannot scroll or grow. */
-export const PINNED_TEXT_MAX_SCALE = 1.25;
+export const MAX_FONT_SCALE = 2;
+/** For headers, footers and camera controls, which do not scroll. */
+export const MAX_PINNED_FONT_SCALE = 1.25;

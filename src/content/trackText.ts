@@ -1,4 +1,9 @@
-import { getTrackPhase, type TrackDateError, type TrackPhase } from '@/domain/tickTrack';
+import {
+  getTrackPhase,
+  REMINDER_DAYS,
+  type TrackDateError,
+  type TrackPhase,
+} from '@/domain/tickTrack';
 import { getUrgency } from '@/domain/triage';
 import type { TickTrack } from '@/types/tickTrack';
 import type { ReasonCode } from '@/types/triage';
@@ -6,6 +11,8 @@ import type { ReasonCode } from '@/types/triage';
 import { formatDate } from './dateText';
 import { joinDetails } from './text';
 import { STATUS_TEXT } from './triageText';
+
+export const REMINDER_DAYS_TEXT = `days ${REMINDER_DAYS.slice(0, -1).join(', ')} and ${REMINDER_DAYS.at(-1)}`;
 
 const PHASE_HEADLINES: Record<TrackPhase, string> = {
   watching: 'Keep an eye **on the skin**',

@@ -1,6 +1,6 @@
 import { type CulpritCode, culpritCodeValues, type RankedCulprit } from '@/types/api';
 
-export const CLASSIC_LOOKALIKES: readonly CulpritCode[] = ['flea', 'mosquito', 'bedbug'];
+const CLASSIC_LOOKALIKES: readonly CulpritCode[] = ['flea', 'mosquito', 'bedbug'];
 const COLUMN_COUNT = 3;
 
 /**

@@ -67,11 +67,9 @@ export function getChainStatus(chain: ScanChain): ChainStatus {
   const openReasons = getOpenReasons(chain);
   if (openReasons.length > 0) return getUrgency(openReasons);
 
-  const decidingScan = chain.findLast(
-    (scan) => scan.status === 'done' || scan.reviewedReasons.length > 0,
-  );
-  if (!decidingScan) return 'unanalyzed';
-  return decidingScan.reviewedReasons.length > 0 ? 'reviewed' : 'self_care';
+  const { status, reviewedReasons } = getLatestScan(chain);
+  if (reviewedReasons.length > 0) return 'reviewed';
+  return status === 'done' ? 'self_care' : 'unanalyzed';
 }
 
 /** Keeps the first scan at the head even if a clock change dated a follow-up before it. */

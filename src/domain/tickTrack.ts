@@ -7,7 +7,7 @@ import { compareIsoStrings } from './collections';
 import { getNoticedAt } from './hours';
 
 export const TRACK_DURATION_DAYS = 30;
-const REMINDER_DAYS = [3, 7, 14, TRACK_DURATION_DAYS];
+export const REMINDER_DAYS = [3, 7, 14, TRACK_DURATION_DAYS];
 const PREVENTIVE_TREATMENT_WINDOW_DAYS = 3;
 
 export interface Milestone {

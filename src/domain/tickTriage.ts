@@ -1,26 +1,35 @@
 import type { Scan } from '@/types/scan';
-import type { TickTrack } from '@/types/tickTrack';
+import { TICK_REPORTS, type TickReport, type TickTrack } from '@/types/tickTrack';
 import type { ReasonCode, Triage } from '@/types/triage';
 
 import { getOpenReasons } from './scanChain';
 import { replaceRuleReasons } from './scanTransitions';
 import { createTriage } from './triage';
 
-const REPORT_REASONS: readonly ReasonCode[] = ['tick_ring_reported', 'tick_fever_reported'];
+const REPORT_REASONS: Record<TickReport, ReasonCode> = {
+  rashRingReported: 'tick_ring_reported',
+  feverReported: 'tick_fever_reported',
+};
 
 const BULLSEYE_REASONS: readonly ReasonCode[] = [
-  ...REPORT_REASONS,
+  ...Object.values(REPORT_REASONS),
   'expanding_ring',
   'large_tick_mark',
 ];
 
 /** Includes the open warnings of the track's scans, so a report never lowers an emergency. */
 export function getTrackTriage(track: TickTrack, scans: Scan[]): Triage {
-  return createTriage([...getReportReasons(track), ...getOpenReasons(scans)]);
+  const reportReasons = TICK_REPORTS.filter((report) => track[report]).map(
+    (report) => REPORT_REASONS[report],
+  );
+  return createTriage([...reportReasons, ...getOpenReasons(scans)]);
 }
 
-export function applyTrackReports(scan: Scan, track: TickTrack): Scan {
-  return replaceRuleReasons(scan, REPORT_REASONS, getReportReasons(track));
+/** The reason is removed first, so that a repeated report is open even after a review. */
+export function applyTickReport(scan: Scan, report: TickReport, isReported: boolean): Scan {
+  const reason = REPORT_REASONS[report];
+  const unreportedScan = replaceRuleReasons(scan, [reason], []);
+  return isReported ? replaceRuleReasons(unreportedScan, [], [reason]) : unreportedScan;
 }
 
 export function isTickResult(scan: Scan): boolean {
@@ -37,11 +46,4 @@ export function needsBullseyeCard(
   return reasons.some(
     (reason) => BULLSEYE_REASONS.includes(reason) || (isTickBite && reason === 'fever'),
   );
-}
-
-function getReportReasons(track: TickTrack): ReasonCode[] {
-  const reasons: ReasonCode[] = [];
-  if (track.rashRingReported) reasons.push('tick_ring_reported');
-  if (track.feverReported) reasons.push('tick_fever_reported');
-  return reasons;
 }

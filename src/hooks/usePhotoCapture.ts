@@ -33,13 +33,13 @@ export function usePhotoCapture(): PhotoCapture {
   const router = useRouter();
   const services = useServices();
   const [error, setError] = useState<CaptureError | null>(null);
+  const draftId = useStore(draftStore, (draft) => draft.id);
   const hasPhoto = useStore(draftStore, (draft) => draft.photo !== null);
   const openQuestions = (): void => router.navigate('/scan/new/questions');
 
   async function processPhoto(sourceUri: string): Promise<void> {
     try {
-      await setDraftPhoto(services, sourceUri);
-      openQuestions();
+      if (await setDraftPhoto(services, draftId, sourceUri)) openQuestions();
     } catch (cause) {
       setError(cause instanceof FaceAtCenterError ? 'face_at_center' : 'processing');
     }

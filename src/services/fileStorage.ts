@@ -1,10 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { getPhotoPath, PHOTO_DIRECTORY_NAME } from '@/domain/photoPath';
 import type { FileStorage } from '@/types/services';
 
 import { createTemporaryPhotoFile, deleteIfExists, deleteTemporaryFiles } from './temporaryFiles';
-
-const PHOTO_DIRECTORY_NAME = 'photos';
 
 interface FileStorageOptions {
   /** Throws if the directory cannot be excluded. */
@@ -23,7 +22,7 @@ export function createFileStorage({ excludeFromBackup }: FileStorageOptions): Fi
     deleteTemporaryFiles,
 
     async savePhoto(sourceUri, scanId) {
-      const photoPath = `${PHOTO_DIRECTORY_NAME}/${scanId}.jpg`;
+      const photoPath = getPhotoPath(scanId);
       // The copy is staged, so that an interrupted write never appears at `photoPath`.
       const stagedFile = createTemporaryPhotoFile();
       try {
@@ -39,6 +38,11 @@ export function createFileStorage({ excludeFromBackup }: FileStorageOptions): Fi
     },
 
     hasPhoto: (photoPath) => getPhotoFile(photoPath).exists,
+
+    listPhotoPaths: () =>
+      photoDirectory.exists
+        ? photoDirectory.list().map(({ name }) => `${PHOTO_DIRECTORY_NAME}/${name}`)
+        : [],
 
     readPhotoBase64: (photoPath) => getPhotoFile(photoPath).base64(),
 

@@ -42,7 +42,7 @@ async function scheduleReminder(
   });
 }
 
-async function reconcileSchedule(reminders: ScheduledReminder[]): Promise<void> {
+async function replaceScheduledReminders(reminders: ScheduledReminder[]): Promise<void> {
   await createChannel();
   const scheduledRequests = await ExpoNotifications.getAllScheduledNotificationsAsync();
   const upcomingReminders = reminders
@@ -86,8 +86,6 @@ function subscribeToReminderTaps(onTap: (trackId: string) => void): () => void {
 }
 
 export function createNotifications(): Notifications {
-  let lastReconciliation = Promise.resolve();
-
   ExpoNotifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -100,7 +98,9 @@ export function createNotifications(): Notifications {
 
   return {
     getPermission,
+    replaceScheduledReminders,
     subscribeToReminderTaps,
+    dismissDeliveredReminders: ExpoNotifications.dismissAllNotificationsAsync,
 
     async requestPermission() {
       await createChannel();
@@ -113,13 +113,6 @@ export function createNotifications(): Notifications {
     async showReminder(reminder) {
       await createChannel();
       await scheduleReminder(reminder, { channelId: CHANNEL_ID });
-    },
-
-    replaceScheduledReminders(reminders) {
-      // Calls run in order, so that an earlier one cannot restore what a later one has cancelled.
-      const runReconciliation = (): Promise<void> => reconcileSchedule(reminders);
-      lastReconciliation = lastReconciliation.then(runReconciliation, runReconciliation);
-      return lastReconciliation;
     },
   };
 }

@@ -4,6 +4,7 @@ import { EMPTY_ANSWERS } from '@/domain/scanDraft';
 import type { DraftAnswers, ScanDraft } from '@/types/scanDraft';
 
 const EMPTY_DRAFT: ScanDraft = {
+  id: 0,
   photo: null,
   answers: EMPTY_ANSWERS,
   parentScanId: null,
@@ -15,7 +16,7 @@ const EMPTY_DRAFT: ScanDraft = {
 export const draftStore = createStore<ScanDraft>(() => EMPTY_DRAFT);
 
 export function resetDraft(initialValues?: Partial<ScanDraft>): void {
-  draftStore.setState({ ...EMPTY_DRAFT, ...initialValues });
+  draftStore.setState(({ id }) => ({ ...EMPTY_DRAFT, ...initialValues, id: id + 1 }));
 }
 
 export function updateDraftAnswers(changes: Partial<DraftAnswers>): void {

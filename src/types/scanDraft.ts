@@ -21,6 +21,8 @@ export interface DraftAnswers {
 }
 
 export interface ScanDraft {
+  /** Changes whenever the draft is discarded or replaced. */
+  id: number;
   photo: PreparedPhoto | null;
   answers: DraftAnswers;
   parentScanId: string | null;

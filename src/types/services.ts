@@ -43,6 +43,7 @@ export interface FileStorage {
   /** Does no I/O, because list rows call it while rendering. */
   getPhotoUri(photoPath: string): string;
   hasPhoto(photoPath: string): boolean;
+  listPhotoPaths(): string[];
   readPhotoBase64(photoPath: string): Promise<string>;
   createUploadPart(photoPath: string): UploadPart;
   /** Succeeds when the photo is already missing. */
@@ -71,8 +72,9 @@ export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   showReminder(reminder: Reminder): Promise<void>;
-  /** Idempotent: afterwards exactly `reminders` are scheduled. */
+  /** Idempotent: afterwards exactly `reminders` are scheduled. Calls must not overlap. */
   replaceScheduledReminders(reminders: ScheduledReminder[]): Promise<void>;
+  dismissDeliveredReminders(): Promise<void>;
   /** Also reports, once, the tap that launched the app. */
   subscribeToReminderTaps(onTap: (trackId: string) => void): Unsubscribe;
 }

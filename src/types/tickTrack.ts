@@ -25,4 +25,6 @@ export type TickTrackDetails = Pick<
   TickTrack,
   'personLabel' | 'bodySite' | 'biteDate' | 'removedDate'
 >;
-export type TickReport = 'rashRingReported' | 'feverReported';
+
+export const TICK_REPORTS = ['rashRingReported', 'feverReported'] as const;
+export type TickReport = (typeof TICK_REPORTS)[number];

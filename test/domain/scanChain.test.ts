@@ -64,6 +64,14 @@ describe('status', () => {
     expect(getChainStatus([buildPendingScan()])).toBe('unanalyzed');
   });
 
+  test('a green scan with an unsent follow-up is no longer green', () => {
+    const firstScan = buildScan();
+
+    expect(getChainStatus([firstScan, buildPendingScan({ parentScanId: firstScan.id })])).toBe(
+      'unanalyzed',
+    );
+  });
+
   test('a warning seen by a clinician is closed but not green', () => {
     expect(getChainStatus([markReviewed(feverScan)])).toBe('reviewed');
   });

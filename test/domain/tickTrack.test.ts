@@ -6,7 +6,7 @@ import {
   isInPreventiveTreatmentWindow,
   validateTrackDates,
 } from '@/domain/tickTrack';
-import { applyTrackReports, getTrackTriage, needsBullseyeCard } from '@/domain/tickTriage';
+import { applyTickReport, getTrackTriage, needsBullseyeCard } from '@/domain/tickTriage';
 
 import { buildScan, buildTickResult, buildTickTrack, NOW } from '../support/factories';
 
@@ -73,7 +73,7 @@ describe('reports', () => {
     const track = buildTickTrack({ [report]: true });
 
     expect(getTrackTriage(track, []).level).toBe('see_doctor_soon');
-    expect(applyTrackReports(buildScan(), track).triage).toBe('see_doctor_soon');
+    expect(applyTickReport(buildScan(), report, true).triage).toBe('see_doctor_soon');
   });
 
   test('a report never lowers an emergency', () => {
@@ -81,16 +81,13 @@ describe('reports', () => {
     const track = buildTickTrack({ rashRingReported: true });
 
     expect(getTrackTriage(track, [scan]).level).toBe('emergency');
-    expect(applyTrackReports(scan, track).triage).toBe('emergency');
+    expect(applyTickReport(scan, 'rashRingReported', true).triage).toBe('emergency');
   });
 
   test('withdrawing a report keeps the same symptom from the scan itself', () => {
-    const scan = applyTrackReports(
-      buildScan({ symptoms: ['fever'] }),
-      buildTickTrack({ feverReported: true }),
-    );
+    const scan = applyTickReport(buildScan({ symptoms: ['fever'] }), 'feverReported', true);
 
-    expect(applyTrackReports(scan, buildTickTrack()).triageReasons).toEqual(['fever']);
+    expect(applyTickReport(scan, 'feverReported', false).triageReasons).toEqual(['fever']);
   });
 
   test.each([

@@ -1,20 +1,20 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { SCENARIOS } from './scenarios';
 import { expect, test } from './support/fixtures';
-import { TOURS } from './tours';
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`${colorScheme} theme`, () => {
     test.use({ colorScheme });
 
-    for (const [tourName, runTour] of Object.entries(TOURS)) {
-      test(`the ${tourName} states have no serious accessibility violation`, async ({
+    for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+      test(`the ${scenarioName} states have no serious accessibility violation`, async ({
         app,
         page,
       }) => {
         const violations: string[] = [];
 
-        await runTour(app, async (stateName, expectedText) => {
+        await runScenario(app, async (stateName, expectedText) => {
           await app.waitForText(expectedText);
           const results = await new AxeBuilder({ page }).setLegacyMode().analyze();
           for (const { id, impact, nodes } of results.violations) {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { SCENARIOS } from './scenarios';
 import { test } from './support/fixtures';
-import { TOURS } from './tours';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const SCREENSHOT_STYLE = '[aria-label="Developer menu"] { display: none; } * { outline: none; }';
@@ -18,15 +18,18 @@ for (const { viewport, insets } of PHONES) {
     test.describe(variantName, () => {
       test.use({ viewport, colorScheme });
 
-      for (const [tourName, runTour] of Object.entries(TOURS)) {
-        test(tourName, async ({ app, page, context }) => {
+      for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
+        test(scenarioName, async ({ app, page, context }) => {
           const session = await context.newCDPSession(page);
           await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
           await page.reload();
 
-          await runTour(app, async (stateName, expectedText) => {
+          await runScenario(app, async (stateName, expectedText) => {
             await app.waitForText(expectedText);
-            await captureState(page, `${OUTPUT_DIRECTORY}/${variantName}/${tourName}-${stateName}`);
+            await captureState(
+              page,
+              `${OUTPUT_DIRECTORY}/${variantName}/${scenarioName}-${stateName}`,
+            );
           });
         });
       }

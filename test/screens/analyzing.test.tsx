@@ -119,3 +119,15 @@ test('the second of two offline scans meets the Paywall', async () => {
   await expectText('You’ve used your free scan');
   expect(server.uploads).toHaveLength(1);
 });
+
+test('the send prompt waits until the Emergency sheet is dismissed', async () => {
+  fakeDevice.setState({ isConnected: false });
+  await renderApp({ scans: [buildOfflineScan(2)] });
+  await pressButtons('Severe reaction? Get help now');
+
+  await setConnected(true);
+
+  expect(screen.queryByText('You’re back online', { includeHiddenElements: true })).toBeNull();
+  await pressButtons('Dismiss');
+  await expectText('You’re back online');
+});

@@ -33,7 +33,7 @@ test('a dialer that fails to open leaves the number as text', async () => {
 
   await pressButtons(HOME_LINK, /^Call emergency number/);
 
-  await expectText('The phone app didn’t open. Dial 911 from any phone.');
+  await expectText('The call didn’t start. You can dial 911 from any phone.');
 });
 
 test('the sheet opens on Submit while other answers are still empty', async () => {

@@ -41,10 +41,10 @@ test('the selected plan is the one purchased', async () => {
   expect(entitlementStore.getValue().plan).toBe('weekly');
 });
 
-test('Close returns to the photo and answers', async () => {
+test('Close returns to the photo and answers, also after reading the terms', async () => {
   await reachPaywall(['Blister']);
 
-  await pressButtons('Close');
+  await pressButtons('Terms', 'Back', 'Close');
 
   await expectText('Your photo is ready');
   expect(await findControl('checkbox', 'Blister')).toBeChecked();

@@ -8,7 +8,7 @@ import {
   buildSettings,
   buildTickResult,
 } from '../support/factories';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { services } from '../support/testEnvironment';
 import { expectText, pressButtons, submitScan } from '../support/userActions';
 
@@ -18,6 +18,8 @@ function renderResult(scan, options = {}) {
 
 test('the triage is announced to screen readers', async () => {
   await renderResult(buildScan({ symptoms: ['fever'] }));
+
+  await advanceTime(1000);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('See a doctor today');
 });

@@ -3,7 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { buildScan } from '../support/factories';
 import { launchApp, renderApp, restartApp } from '../support/renderApp';
 import { services } from '../support/testEnvironment';
-import { completeOnboarding, expectText, findControl, pressButtons } from '../support/userActions';
+import {
+  completeOnboarding,
+  expectText,
+  findControl,
+  pressButtons,
+  selectRadio,
+} from '../support/userActions';
 
 test('onboarding cannot finish until the disclaimer is ticked', async () => {
   await launchApp();
@@ -64,4 +70,25 @@ test('a crash still offers the emergency call', async () => {
   await renderApp({ scans: [buildScan()] });
 
   expect(await findControl('button', /^Call emergency number/)).toBeOnTheScreen();
+});
+
+test('launch deletes a photo that has no record, but not the photo of an unreadable record', async () => {
+  services.fileStorage.photos.set('photos/orphan.jpg', '').set('photos/unreadable.jpg', '');
+  await AsyncStorage.setItem('weltwise:scan:unreadable', '{');
+
+  await renderApp({ scans: [buildScan({ id: 'readable' })] });
+
+  expect(services.fileStorage.listPhotoPaths()).toEqual([
+    'photos/unreadable.jpg',
+    'photos/readable.jpg',
+  ]);
+});
+
+test('the country can be changed during onboarding', async () => {
+  await launchApp();
+  await pressButtons('Continue', 'Continue', 'Change country');
+
+  await selectRadio('Australia, 000');
+
+  await expectText('Call 000 right away for');
 });

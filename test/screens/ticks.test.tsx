@@ -76,7 +76,7 @@ test('withdrawing a report asks first', async () => {
 
   await toggleCheckbox('Fever');
 
-  await expectText('Was this a mistake?');
+  await expectText('Remove this report?');
   expect(tickTrackStore.getItem(track.id).feverReported).toBe(true);
 });
 
@@ -151,4 +151,16 @@ test.each([
   });
 
   await expectText(expectedTitle);
+});
+
+test('a fever that returns after a clinician’s review can be reported again', async () => {
+  await renderTrack();
+  await toggleCheckbox('Fever');
+  await pressButtons('Photos', 'Mark as seen by a clinician', 'Yes, it was seen', 'Back');
+  await expectText('Keep an eye on the skin');
+
+  await toggleCheckbox('Fever');
+
+  await expectText('See a doctor today');
+  expect(getOnlyScan().reviewedReasons).toEqual([]);
 });

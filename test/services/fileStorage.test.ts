@@ -124,3 +124,12 @@ test('deleteTemporaryFiles deletes temporary photos and keeps saved ones', async
 
   expect(listFileUris(Paths.document, Paths.cache)).toEqual([fileStorage.getPhotoUri(photoPath)]);
 });
+
+test.each([[[]], [['scan-1', 'scan-2']]])(
+  'listPhotoPaths finds the photos of %j',
+  async (scanIds) => {
+    const photoPaths = await Promise.all(scanIds.map((id) => fileStorage.savePhoto(sourceUri, id)));
+
+    expect(fileStorage.listPhotoPaths()).toEqual(photoPaths);
+  },
+);

@@ -17,6 +17,7 @@ export function createFakeFileStorage() {
     }),
     getPhotoUri: (photoPath) => fileStorage.documentUri + photoPath,
     hasPhoto: (photoPath) => photos.has(photoPath),
+    listPhotoPaths: () => [...photos.keys()],
     readPhotoBase64: async (photoPath) => btoa(photos.get(photoPath)),
     createUploadPart: (photoPath) => new File([photos.get(photoPath)], 'scan.jpg'),
     deletePhoto: async (photoPath) => void photos.delete(photoPath),
@@ -45,6 +46,9 @@ export function createFakeNotifications() {
     showReminder: async (reminder) => void notifications.shownReminders.push(reminder),
     async replaceScheduledReminders(reminders) {
       notifications.scheduledReminders = reminders;
+    },
+    async dismissDeliveredReminders() {
+      notifications.shownReminders = [];
     },
     subscribeToReminderTaps(onTap) {
       tapListener = onTap;

@@ -5,7 +5,7 @@ export async function findControl(role: string, name: string | RegExp) {
   return (await screen.findAllByRole(role, { name })).at(-1);
 }
 
-export async function pressControl(role: string, name: string | RegExp) {
+export async function pressControl(role: string | RegExp, name: string | RegExp) {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
   await userEvent.press(controls.at(-1));
 }
@@ -16,7 +16,7 @@ export async function pressButtons(...names: (string | RegExp)[]) {
 
 export const selectRadio = (name: string | RegExp) => pressControl('radio', name);
 export const toggleCheckbox = (name: string | RegExp) => pressControl('checkbox', name);
-export const openTab = (name: string) => pressControl('tab', name);
+export const openTab = (name: string) => pressControl(/^(tab|button)$/, name);
 
 export async function fillField(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,5 +1,6 @@
 import { clear, createStore, del, entries, set } from 'idb-keyval';
 
+import { getPhotoPath } from '@/domain/photoPath';
 import type { FileStorage } from '@/types/services';
 
 interface Photo {
@@ -22,7 +23,7 @@ function encodeBase64(blob: Blob): Promise<string> {
   });
 }
 
-/** Loads every photo from IndexedDB first, because three `FileStorage` methods are synchronous. */
+/** Loads every photo from IndexedDB first, because several `FileStorage` methods are synchronous. */
 export async function createBrowserFileStorage(): Promise<FileStorage> {
   const store = createStore('weltwise-dev', 'photos');
   const storedEntries = await entries<string, Blob>(store);
@@ -42,7 +43,7 @@ export async function createBrowserFileStorage(): Promise<FileStorage> {
 
   return {
     async savePhoto(sourceUri, scanId) {
-      const photoPath = `photos/${scanId}.jpg`;
+      const photoPath = getPhotoPath(scanId);
       const blob = await (await fetch(sourceUri)).blob();
       await set(photoPath, blob, store);
       releasePhoto(photoPath);
@@ -54,6 +55,8 @@ export async function createBrowserFileStorage(): Promise<FileStorage> {
     getPhotoUri: (photoPath) => photos.get(photoPath)?.objectUrl ?? JPEG_DATA_URI_PREFIX,
 
     hasPhoto: (photoPath) => photos.has(photoPath),
+
+    listPhotoPaths: () => [...photos.keys()],
 
     readPhotoBase64: async (photoPath) => encodeBase64(getBlob(photoPath)),
 

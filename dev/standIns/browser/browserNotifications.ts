@@ -39,6 +39,8 @@ export function createBrowserNotifications(): Notifications {
       localStorage.setItem(SCHEDULE_KEY, JSON.stringify(reminders));
     },
 
+    dismissDeliveredReminders: async () => Toast.hide(),
+
     subscribeToReminderTaps(onTap) {
       tapListeners.add(onTap);
       return () => {

@@ -13,8 +13,8 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  role: 'radio' | 'checkbox' | 'button';
-  isSelected?: boolean;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
   /** Marks the chip as an action, drawn in the accent color. */
   actionIcon?: LucideIcon;
   accessibilityLabel?: string;

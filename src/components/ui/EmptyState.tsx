@@ -6,8 +6,8 @@ import { Mascot } from '@/components/illustrations/Mascot';
 import { useHeroSize } from '@/hooks/useHeroSize';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
+import { ConcentricRings } from './ConcentricRings';
 import { Badge } from './Frame';
-import { Halo } from './Halo';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Heading } from './RichText';
@@ -16,32 +16,32 @@ import { Text } from './Text';
 interface EmptyStateProps {
   title: string;
   message: string;
-  /** The picture. With neither prop, it is the mascot. */
+  /** The image. With neither prop, it is the mascot. */
   icon?: LucideIcon;
-  renderPicture?: (haloSize: number) => ReactNode;
-  preferredHaloSize?: number;
+  renderImage?: (imageSize: number) => ReactNode;
+  preferredImageSize?: number;
 }
 
-/** A centered picture, heading and message, for empty, error and success states. */
+/** A centered image, heading and message, for empty, error and success states. */
 export function EmptyState({
   title,
   message,
   icon,
-  renderPicture,
-  preferredHaloSize = 238,
+  renderImage,
+  preferredImageSize = 238,
 }: EmptyStateProps): ReactElement {
-  const haloSize = useHeroSize(preferredHaloSize);
+  const imageSize = useHeroSize(preferredImageSize);
   const isCompact = useIsCompactLayout();
-  const defaultPicture = icon ? (
-    <Badge size={haloSize * 0.42}>
-      <Icon icon={icon} size={haloSize * 0.17} color="teal" strokeWidth={2} />
+  const defaultImage = icon ? (
+    <Badge size={imageSize * 0.42}>
+      <Icon icon={icon} size={imageSize * 0.17} color="teal" strokeWidth={2} />
     </Badge>
   ) : (
-    <Mascot size={haloSize * 0.66} pose="searching" />
+    <Mascot size={imageSize * 0.66} pose="searching" />
   );
   return (
     <Column gap={10} justify="center" style={styles.container}>
-      <Halo size={haloSize}>{renderPicture?.(haloSize) ?? defaultPicture}</Halo>
+      <ConcentricRings size={imageSize}>{renderImage?.(imageSize) ?? defaultImage}</ConcentricRings>
       <Heading variant={isCompact ? 'section' : 'heading'} isCentered>
         {title}
       </Heading>

@@ -5,7 +5,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZES } from '@/constants/layout';
-import { PINNED_TEXT_MAX_SCALE } from '@/constants/typography';
 import { useGoBack } from '@/hooks/useGoBack';
 
 import { Card } from './Card';
@@ -53,16 +52,15 @@ function HeaderCard({
   leading,
   trailing,
 }: HeaderProps & { subtitleProps: TextProps }): ReactElement {
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: PINNED_TEXT_MAX_SCALE };
   return (
     <Card style={[styles.card, !leading && styles.withoutLeading]}>
       {leading}
       <Column isFlexible>
-        <Text role="heading" variant="section" weight="black" {...lineProps}>
+        <Text role="heading" variant="section" weight="black" numberOfLines={1}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text {...subtitleProps} {...lineProps}>
+          <Text {...subtitleProps} numberOfLines={1}>
             {subtitle}
           </Text>
         )}

@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 
 import { GradientFill } from './GradientFill';
+import { PinnedView } from './PinnedView';
 
 interface FixedScreenProps {
   header?: ReactNode;
@@ -22,15 +23,17 @@ export function FixedScreen({ header, footer, children }: FixedScreenProps): Rea
   const paddingBottom = useBottomPadding();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop: Math.max(top, 8) + 4 }]}>{header}</View>
+      <PinnedView style={[styles.header, { paddingTop: Math.max(top, 8) + 4 }]}>
+        {header}
+      </PinnedView>
       {children}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom }]}>
+        <PinnedView style={[styles.footer, { paddingBottom }]}>
           <View style={styles.footerFade}>
             <GradientFill gradient="backgroundFade" />
           </View>
           {footer}
-        </View>
+        </PinnedView>
       ) : null}
     </KeyboardAvoidingView>
   );

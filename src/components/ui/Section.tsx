@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-import { Entrance } from './Entrance';
+import { FadeIn } from './FadeIn';
 import { Column, Row } from './Layout';
 import { Heading } from './RichText';
 import { Text } from './Text';
@@ -26,7 +26,7 @@ export function Section({
 }: SectionProps): ReactElement {
   const styles = useStyles();
   return (
-    <Entrance index={number}>
+    <FadeIn index={number}>
       <Column gap={8} align="flex-start" style={styles.header}>
         <Row gap={7} style={number !== undefined && styles.chip}>
           {number !== undefined && (
@@ -44,7 +44,7 @@ export function Section({
         {description !== undefined && <Text color="textSecondary">{description}</Text>}
       </Column>
       {children}
-    </Entrance>
+    </FadeIn>
   );
 }
 

@@ -6,5 +6,5 @@ import { useTheme } from '@/hooks/useTheme';
 
 export function Spinner({ color = 'teal' }: { color?: ColorName }): ReactElement {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label="Loading" color={colors[color]} />;
+  return <ActivityIndicator accessibilityLabel="Loading" color={colors[color]} />;
 }

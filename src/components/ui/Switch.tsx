@@ -13,7 +13,7 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeSwitch
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       hitSlop={12}

@@ -1,16 +1,20 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import {
   FONT_FAMILIES,
   type FontWeight,
+  MAX_FONT_SCALE,
   TEXT_STYLES,
   type TextVariant,
 } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-/** Body text scales to 200%. Larger styles stop at this size, so that words still fit a line. */
+/** The largest factor by which the system's text size setting enlarges text in a subtree. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Large styles stop at this size, so that words still fit a line. */
 const MAX_SCALED_FONT_SIZE = 40;
 
 export interface TextProps extends NativeTextProps {
@@ -29,10 +33,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const textStyle = TEXT_STYLES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, MAX_SCALED_FONT_SIZE / textStyle.fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / textStyle.fontSize)}
       style={[
         styles.text,
         textStyle,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { RADII, SIZES } from '@/constants/layout';
-import { FONT_FAMILIES } from '@/constants/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -41,7 +41,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textTertiary}
           cursorColor={colors.teal}
           style={[

@@ -9,18 +9,19 @@ import {
   flushRemoteDeletions,
   remoteDeletionStore,
 } from '../remoteDeletionStore';
-import { scanStore } from '../scanStore';
 import { cancelUpload } from '../uploadStore';
-import { getStoredKeys, loadStoredData } from './loadStoredData';
+import { getStoredKeys, getStoredScanIds, loadStoredData } from './loadStoredData';
 
 const RETAINED_KEYS = [entitlementStore.key, remoteDeletionStore.key];
 
 /** Works from the storage keys, not the loaded state, so that unreadable records go too. */
-export async function deleteAllData({ fileStorage, scanApi }: Services): Promise<void> {
+export async function deleteAllData({
+  fileStorage,
+  notifications,
+  scanApi,
+}: Services): Promise<void> {
   const keys = excludeItems(await getStoredKeys(), RETAINED_KEYS);
-  const scanIds = keys
-    .filter((key) => key.startsWith(scanStore.keyPrefix))
-    .map((key) => key.slice(scanStore.keyPrefix.length));
+  const scanIds = await getStoredScanIds();
 
   await cancelUpload(scanIds);
   await fileStorage.deleteAllPhotos();
@@ -29,4 +30,5 @@ export async function deleteAllData({ fileStorage, scanApi }: Services): Promise
   await AsyncStorage.multiRemove(keys);
   await loadStoredData();
   void flushRemoteDeletions(scanApi);
+  await notifications.dismissDeliveredReminders();
 }

@@ -37,10 +37,20 @@ export function startEditDraft(fileStorage: FileStorage, scan: Scan): void {
   });
 }
 
-/** Deletes the unblurred original whether or not processing succeeds. */
-export async function setDraftPhoto(services: Services, sourceUri: string): Promise<void> {
+/**
+ * Returns false, and drops the photo, if the draft `draftId` was discarded in the meantime.
+ * Deletes the unblurred original whether or not processing succeeds.
+ */
+export async function setDraftPhoto(
+  services: Services,
+  draftId: number,
+  sourceUri: string,
+): Promise<boolean> {
   try {
-    draftStore.setState({ photo: await preparePhoto(services, sourceUri) });
+    const photo = await preparePhoto(services, sourceUri);
+    const isDraftCurrent = draftStore.getState().id === draftId;
+    if (isDraftCurrent) draftStore.setState({ photo });
+    return isDraftCurrent;
   } finally {
     await services.fileStorage.deleteTemporaryFiles(draftStore.getState().photo?.uri);
   }

@@ -20,6 +20,13 @@ export async function getStoredKeys(): Promise<string[]> {
   return keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX));
 }
 
+/** Includes the ids of unreadable records, which the scan store omits. */
+export async function getStoredScanIds(): Promise<string[]> {
+  return (await getStoredKeys())
+    .filter((key) => key.startsWith(scanStore.keyPrefix))
+    .map((key) => key.slice(scanStore.keyPrefix.length));
+}
+
 /** Fills every persisted store from one batched read. */
 export async function loadStoredData(): Promise<void> {
   const entries = await AsyncStorage.multiGet(await getStoredKeys());

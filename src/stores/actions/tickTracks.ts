@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { getCalendarDate } from '@/domain/calendarDate';
 import { addCheckIn, applyTrackDetails, createTickTrack } from '@/domain/tickTrack';
-import { applyTrackReports } from '@/domain/tickTriage';
+import { applyTickReport } from '@/domain/tickTriage';
 import type { TickReport, TickTrack, TickTrackDetails } from '@/types/tickTrack';
 
 import { updateScan } from '../scanStore';
@@ -38,7 +38,8 @@ export async function setTrackReport(
 ): Promise<void> {
   const updatedTrack = { ...addCheckIn(track, new Date()), [report]: isReported };
   // The scan is written first, so that a failed write cannot leave it below the track's level.
-  if (track.scanId) await updateScan(track.scanId, (scan) => applyTrackReports(scan, updatedTrack));
+  if (track.scanId)
+    await updateScan(track.scanId, (scan) => applyTickReport(scan, report, isReported));
   await tickTrackStore.saveItems([updatedTrack]);
 }
 

@@ -25,6 +25,7 @@ export function SendConfirmationSheet(): ReactElement | null {
     <Sheet
       title="You’re back online"
       message={`You have ${formatCount(scans.length, 'scan')} waiting. Check that the symptoms are still right, then send.`}
+      isDeferrable
       onClose={() => dismissScans(scans)}
     >
       <ListCard>

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { TextButton } from '@/components/ui/TextButton';
-import type { Remedy } from '@/content/unsentScanText';
+import type { RecoveryAction } from '@/content/unsentScanText';
 import { hasStaleAnswers } from '@/domain/hours';
 import { useNow } from '@/hooks/useNow';
 import { useScanNavigation } from '@/hooks/useScanNavigation';
@@ -14,23 +14,28 @@ import type { Scan } from '@/types/scan';
 
 interface UnsentScanActionsProps {
   scan: Scan;
-  remedy: Remedy;
+  recoveryAction: RecoveryAction;
   onSend: () => void;
 }
 
-export function UnsentScanActions({ scan, remedy, onSend }: UnsentScanActionsProps): ReactElement {
+export function UnsentScanActions({
+  scan,
+  recoveryAction,
+  onSend,
+}: UnsentScanActionsProps): ReactElement {
   const now = useNow();
   const { editScan } = useScanNavigation();
   const retakePhoto = (): void => editScan(scan, 'capture', 'replace');
   const reviewAnswers = (): void => editScan(scan, 'questions', 'replace');
 
-  if (remedy === 'retake') return <Button label="Retake" icon={Camera} onPress={retakePhoto} />;
-  if (remedy === 'review' || hasStaleAnswers(scan, now)) {
+  if (recoveryAction === 'retake')
+    return <Button label="Retake" icon={Camera} onPress={retakePhoto} />;
+  if (recoveryAction === 'review' || hasStaleAnswers(scan, now)) {
     return <Button label="Review and retry" icon={ListChecks} onPress={reviewAnswers} />;
   }
   return (
     <>
-      {remedy === 'send' ? (
+      {recoveryAction === 'send' ? (
         <Button label="Send now" icon={Send} onPress={onSend} />
       ) : (
         <Button label="Retry" icon={RefreshCw} onPress={onSend} />

@@ -11,8 +11,10 @@ import { StackHeader } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { removeEmphasis } from '@/content/text';
 import { getUnsentScanText } from '@/content/unsentScanText';
 import { getOpenReasons } from '@/domain/scanChain';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScanAccess } from '@/hooks/useEntitlement';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useNow } from '@/hooks/useNow';
@@ -34,21 +36,30 @@ export function UnsentScanState({
   const now = useNow();
   const access = useScanAccess();
   const { isConnected = false } = useNetworkState();
-  const { title, message, remedy } = getUnsentScanText(scan.failure, { isConnected, access, now });
+  const { title, message, recoveryAction } = getUnsentScanText(scan.failure, {
+    isConnected,
+    access,
+    now,
+  });
   const reasons = getOpenReasons(chain);
+  useAnnouncement(reasons.length === 0 ? removeEmphasis(title) : null);
 
   const deleteButton = (
     <DeleteScanAction scan={scan} chain={chain} onBeforeDelete={goBack}>
       {(requestDeletion) => <IconButton icon={Trash} label="Delete" onPress={requestDeletion} />}
     </DeleteScanAction>
   );
-  const renderPicture = (haloSize: number): ReactElement => (
-    <Badge size={haloSize * 0.58}>
-      <Frame size={haloSize * 0.53} isRound>
+  const renderImage = (imageSize: number): ReactElement => (
+    <Badge size={imageSize * 0.58}>
+      <Frame size={imageSize * 0.53} isRound>
         <ScanPhoto scan={scan} />
       </Frame>
-      <Badge size={haloSize * 0.19} style={styles.statusBadge}>
-        <Icon icon={remedy === 'retake' ? Camera : Clock} size={haloSize * 0.1} color="teal" />
+      <Badge size={imageSize * 0.19} style={styles.statusBadge}>
+        <Icon
+          icon={recoveryAction === 'retake' ? Camera : Clock}
+          size={imageSize * 0.1}
+          color="teal"
+        />
       </Badge>
     </Badge>
   );
@@ -59,7 +70,7 @@ export function UnsentScanState({
       footer={
         <>
           {reasons.length === 0 && <EmergencyLink />}
-          <UnsentScanActions scan={scan} remedy={remedy} onSend={onSend} />
+          <UnsentScanActions scan={scan} recoveryAction={recoveryAction} onSend={onSend} />
         </>
       }
     >
@@ -67,8 +78,8 @@ export function UnsentScanState({
       <EmptyState
         title={title}
         message={message}
-        preferredHaloSize={reasons.length > 0 ? 180 : undefined}
-        renderPicture={renderPicture}
+        preferredImageSize={reasons.length > 0 ? 180 : undefined}
+        renderImage={renderImage}
       />
     </Screen>
   );

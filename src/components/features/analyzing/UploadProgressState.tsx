@@ -39,16 +39,16 @@ export function UploadProgressState({ scan, stage }: UploadProgressStateProps): 
   const goBack = useGoBack();
   const { stepIndex, fraction } = STAGE_PROGRESS[stage];
 
-  const renderPicture = (haloSize: number): ReactElement => (
-    <Badge size={haloSize * 0.72}>
-      <ProgressRing fraction={fraction} size={haloSize * 0.68} strokeWidth={haloSize * 0.04}>
-        <Frame size={haloSize * 0.54} isRound>
+  const renderImage = (imageSize: number): ReactElement => (
+    <Badge size={imageSize * 0.72}>
+      <ProgressRing fraction={fraction} size={imageSize * 0.68} strokeWidth={imageSize * 0.04}>
+        <Frame size={imageSize * 0.54} isRound>
           <ScanPhoto scan={scan} />
         </Frame>
       </ProgressRing>
       {scan.triage === 'self_care' && (
         <View style={styles.mascot}>
-          <Mascot size={haloSize * 0.36} pose="searching" />
+          <Mascot size={imageSize * 0.36} pose="searching" />
         </View>
       )}
     </Badge>
@@ -67,8 +67,8 @@ export function UploadProgressState({ scan, stage }: UploadProgressStateProps): 
       <EmptyState
         title="Taking a **closer look**"
         message="This can take up to 30 seconds."
-        preferredHaloSize={330}
-        renderPicture={renderPicture}
+        preferredImageSize={330}
+        renderImage={renderImage}
       />
       <ListCard>
         {STEP_LABELS.map((label, index) => (

@@ -14,8 +14,6 @@ import { RADII } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 
-import { CAMERA_TEXT_PROPS } from './cameraTextProps';
-
 interface CameraControlsProps {
   isReady: boolean;
   isBusy: boolean;
@@ -73,7 +71,7 @@ function SideControl({ label, icon, ...props }: SideControlProps): ReactElement 
         <Badge size={52} color={isOn ? 'onPhoto' : 'photoControl'}>
           <Icon icon={icon} size={23} color={isOn ? 'photoBackground' : 'onPhoto'} />
         </Badge>
-        <Text variant="caption" weight="semibold" {...CAMERA_TEXT_PROPS}>
+        <Text variant="caption" weight="semibold" color="onPhoto" isCentered>
           {label}
         </Text>
       </Column>

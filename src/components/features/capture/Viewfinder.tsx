@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
+import { PinnedView } from '@/components/ui/PinnedView';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { RADII, SIZES } from '@/constants/layout';
@@ -19,7 +20,6 @@ import type { PhotoCapture } from '@/hooks/usePhotoCapture';
 import { playHaptic } from '@/services/haptics';
 
 import { CameraControls } from './CameraControls';
-import { CAMERA_TEXT_PROPS } from './cameraTextProps';
 import { CaptureErrorNotice } from './CaptureErrorNotice';
 import { FramingCircle } from './FramingCircle';
 import { ZoomControl } from './ZoomControl';
@@ -51,7 +51,7 @@ export function Viewfinder({ capture }: { capture: PhotoCapture }): ReactElement
   }
 
   return (
-    <View style={styles.screen}>
+    <PinnedView style={styles.screen}>
       {/* The circle is centered on the preview, so its center is also the photo's center. */}
       <Column justify="space-between" isFlexible style={[styles.preview, { paddingTop: top + 10 }]}>
         {isFocused && (
@@ -75,7 +75,7 @@ export function Viewfinder({ capture }: { capture: PhotoCapture }): ReactElement
             {capture.keepPhoto ? (
               <TextButton label="Keep last photo" color="onPhoto" onPress={capture.keepPhoto} />
             ) : (
-              <Text variant="caption" weight="bold" {...CAMERA_TEXT_PROPS}>
+              <Text variant="caption" weight="bold" color="onPhoto" isCentered>
                 {SCAN_ACCESS_LABELS[access]}
               </Text>
             )}
@@ -85,10 +85,10 @@ export function Viewfinder({ capture }: { capture: PhotoCapture }): ReactElement
           <CaptureErrorNotice error={capture.error} />
         ) : (
           <Column gap={4} style={styles.tip}>
-            <Text role="heading" variant="section" {...CAMERA_TEXT_PROPS}>
+            <Text role="heading" variant="section" color="onPhoto" isCentered>
               {capture.isBusy ? 'Preparing your photo' : 'Center the mark'}
             </Text>
-            <Text {...CAMERA_TEXT_PROPS}>
+            <Text color="onPhoto" isCentered>
               Tip: fill the circle, good light, include a coin for scale (optional)
             </Text>
           </Column>
@@ -103,7 +103,7 @@ export function Viewfinder({ capture }: { capture: PhotoCapture }): ReactElement
         onTakePhoto={takePhoto}
         onToggleTorch={() => setIsTorchOn(!isTorchOn)}
       />
-    </View>
+    </PinnedView>
   );
 }
 

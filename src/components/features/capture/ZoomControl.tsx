@@ -1,14 +1,17 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
-/** Fractions of the device's zoom range. The range differs by phone, so no factor is displayed. */
-const ZOOM_LEVELS = [0, 0.15, 0.25, 0.35];
+/**
+ * Fractions of the device's zoom range, which is linear on Android and exponential on iOS. The range
+ * differs by phone, so no factor is displayed.
+ */
+const ZOOM_LEVELS = Platform.OS === 'android' ? [0, 0.25, 0.4, 0.55] : [0, 0.1, 0.17, 0.25];
 
 interface ZoomControlProps {
   zoom: number;

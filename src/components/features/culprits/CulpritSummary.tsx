@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatConfidence } from '@/content/scanText';
 import type { CulpritCode } from '@/types/api';
 
-import { CulpritPicture } from './CulpritPicture';
+import { CulpritImage } from './CulpritImage';
 
 interface CulpritSummaryProps {
   culpritCode: CulpritCode;
@@ -26,7 +26,7 @@ export function CulpritSummary({
 }: CulpritSummaryProps): ReactElement {
   return (
     <Row align={children ? 'flex-start' : 'center'}>
-      <CulpritPicture culpritCode={culpritCode} size={58} />
+      <CulpritImage culpritCode={culpritCode} size={58} />
       <Column gap={6} isFlexible>
         {label !== undefined && (
           <Text variant="label" color="textTertiary">

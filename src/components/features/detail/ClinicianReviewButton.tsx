@@ -6,14 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
 import { TextButton } from '@/components/ui/TextButton';
 import { getOpenReasons } from '@/domain/scanChain';
-import { clearReview, markReviewed } from '@/domain/scanTransitions';
 import { useAction } from '@/hooks/useAction';
-import { scanStore } from '@/stores/scanStore';
+import { markChainReviewed, reopenChainWarnings } from '@/stores/actions/clinicianReview';
 import type { ScanChain } from '@/types/scan';
 
 /** Marks the chain's open warnings as seen by a clinician, or reopens them. */
 export function ClinicianReviewButton({ chain }: { chain: ScanChain }): ReactElement | null {
-  const reopenWarnings = useAction(() => scanStore.saveItems(chain.map(clearReview)));
+  const reopenWarnings = useAction(() => reopenChainWarnings(chain));
 
   if (getOpenReasons(chain).length > 0) {
     return (
@@ -21,7 +20,7 @@ export function ClinicianReviewButton({ chain }: { chain: ScanChain }): ReactEle
         title="Has a clinician seen it?"
         message="Confirm only if a doctor or nurse has looked at this. The warning stays in the timeline, and any new warning will still show."
         confirmLabel="Yes, it was seen"
-        onConfirm={() => scanStore.saveItems(chain.map(markReviewed))}
+        onConfirm={() => markChainReviewed(chain)}
       >
         {(requestConfirmation) => (
           <Button

@@ -8,15 +8,12 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/layout';
-import { PINNED_TEXT_MAX_SCALE } from '@/constants/typography';
 import { formatRegion } from '@/content/regionLookup';
 import { joinDetails } from '@/content/text';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useEmergencyCall } from '@/hooks/useEmergencyCall';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useSetting } from '@/hooks/useSetting';
-
-const TEXT_PROPS = { color: 'onEmergency', maxFontSizeMultiplier: PINNED_TEXT_MAX_SCALE } as const;
 
 export function EmergencyCallButton(): ReactElement {
   const styles = useStyles();
@@ -30,7 +27,7 @@ export function EmergencyCallButton(): ReactElement {
     <Column gap={8}>
       {hasDialerFailed && (
         <FieldError
-          message={`The phone app didn’t open. Dial ${emergencyNumber} from any phone.`}
+          message={`The call didn’t start. You can dial ${emergencyNumber} from any phone.`}
         />
       )}
       <Touchable
@@ -42,10 +39,10 @@ export function EmergencyCallButton(): ReactElement {
           <Icon icon={PhoneCall} size={isCompact ? 20 : 25} color="emergencySolid" />
         </Badge>
         <Column gap={2} isFlexible>
-          <Text variant={isCompact ? 'title' : 'section'} {...TEXT_PROPS}>
+          <Text variant={isCompact ? 'title' : 'section'} color="onEmergency">
             Call emergency number
           </Text>
-          <Text variant="title" weight="semibold" {...TEXT_PROPS}>
+          <Text variant="title" weight="semibold" color="onEmergency">
             {details}
           </Text>
         </Column>

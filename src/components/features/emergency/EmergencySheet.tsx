@@ -7,8 +7,9 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { PinnedView } from '@/components/ui/PinnedView';
 import { RichText } from '@/components/ui/RichText';
-import { SheetFrame } from '@/components/ui/Sheet';
+import { SheetFrame } from '@/components/ui/SheetFrame';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { RADII, SIZES } from '@/constants/layout';
@@ -40,7 +41,7 @@ export function EmergencySheet({ reasons, onDismiss }: EmergencySheetProps): Rea
 
   return (
     <SheetFrame title="Emergency" isFullHeight onClose={onDismiss}>
-      <Row align="flex-start" style={styles.header}>
+      <PinnedView style={styles.header}>
         <Column gap={6} isFlexible>
           <Row gap={6}>
             <Icon icon={Siren} size={18} color="emergency" />
@@ -53,7 +54,7 @@ export function EmergencySheet({ reasons, onDismiss }: EmergencySheetProps): Rea
           </Text>
         </Column>
         <Button label="Dismiss" variant="secondary" onPress={onDismiss} />
-      </Row>
+      </PinnedView>
 
       <BottomSheetScrollView tabIndex={0}>
         <Column style={styles.explanation}>
@@ -75,20 +76,23 @@ export function EmergencySheet({ reasons, onDismiss }: EmergencySheetProps): Rea
         )}
       </BottomSheetScrollView>
 
-      <Column style={[styles.footer, { paddingBottom }]}>
+      <PinnedView style={[styles.footer, { paddingBottom }]}>
         <EmergencyCallButton />
         <TextButton
           label="Change country"
           icon={Globe}
           onPress={() => router.navigate('/settings/region')}
         />
-      </Column>
+      </PinnedView>
     </SheetFrame>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SIZES.blockGap,
     paddingTop: 24,
     paddingBottom: 8,
     paddingLeft: 20,

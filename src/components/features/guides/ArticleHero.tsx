@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { ContentArticle } from '@/types/content';
 
-import { CulpritPicture } from '../culprits/CulpritPicture';
+import { CulpritImage } from '../culprits/CulpritImage';
 
 export function ArticleHero({ article }: { article: ContentArticle }): ReactElement {
   const isCompact = useIsCompactLayout();
@@ -21,7 +21,7 @@ export function ArticleHero({ article }: { article: ContentArticle }): ReactElem
             {article.title}
           </Text>
         </Column>
-        <CulpritPicture culpritCode={article.code} size={isCompact ? 96 : 128} isRound />
+        <CulpritImage culpritCode={article.code} size={isCompact ? 96 : 128} isRound />
       </Row>
       <Text color="textSecondary">{article.summary}</Text>
     </Card>

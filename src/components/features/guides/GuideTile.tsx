@@ -10,7 +10,7 @@ import { SIZES } from '@/constants/layout';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 const TILE_GAP = 8;
-const PICTURE_INSET = 8;
+const IMAGE_INSET = 8;
 const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 export function GuideGrid({ children }: { children: ReactNode }): ReactElement {
@@ -24,22 +24,22 @@ export function GuideGrid({ children }: { children: ReactNode }): ReactElement {
 interface GuideTileProps {
   label: string;
   href: Href;
-  renderPicture: (frameSize: number) => ReactNode;
-  maxPictureSize?: number;
+  renderImage: (frameSize: number) => ReactNode;
+  maxImageSize?: number;
 }
 
 export function GuideTile({
   label,
   href,
-  renderPicture,
-  maxPictureSize = Infinity,
+  renderImage,
+  maxImageSize = Infinity,
 }: GuideTileProps): ReactElement {
   const router = useRouter();
   const isCompact = useIsCompactLayout();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
   const tileWidth = Math.floor((width - 2 * SIZES.gutter + TILE_GAP) / columnCount) - TILE_GAP;
-  const frameSize = Math.min(tileWidth - 2 * PICTURE_INSET, maxPictureSize);
+  const frameSize = Math.min(tileWidth - 2 * IMAGE_INSET, maxImageSize);
 
   return (
     <TouchableCard
@@ -47,7 +47,7 @@ export function GuideTile({
       onPress={() => router.navigate(href)}
       style={[styles.tile, { width: tileWidth }]}
     >
-      <Frame size={frameSize}>{renderPicture(frameSize)}</Frame>
+      <Frame size={frameSize}>{renderImage(frameSize)}</Frame>
       <Text variant={isCompact ? 'caption' : 'body'} weight="bold" isCentered>
         {label}
       </Text>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: 7,
     paddingHorizontal: 2,
-    paddingVertical: PICTURE_INSET,
+    paddingVertical: IMAGE_INSET,
   },
 });

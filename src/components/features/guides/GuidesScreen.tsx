@@ -31,15 +31,13 @@ export function GuidesScreen(): ReactElement {
               key={code}
               label={ARTICLES[code].title}
               href={`/first-aid/${code}`}
-              renderPicture={(size) => (
-                <CulpritIllustration culpritCode={code} size={size * 0.88} />
-              )}
+              renderImage={(size) => <CulpritIllustration culpritCode={code} size={size * 0.88} />}
             />
           ))}
           <GuideTile
             label="Tick removal"
             href="/tick-removal"
-            renderPicture={(size) => <TickRemovalIllustration drawing="leave" size={size} />}
+            renderImage={(size) => <TickRemovalIllustration drawing="leave" size={size} />}
           />
         </GuideGrid>
       </Section>

@@ -13,7 +13,7 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { CulpritCode } from '@/types/api';
 import type { SkinTone } from '@/types/content';
 
-import { CulpritPicture } from '../culprits/CulpritPicture';
+import { CulpritImage } from '../culprits/CulpritImage';
 
 const ROWS = [
   { name: 'pattern', label: 'Pattern' },
@@ -43,7 +43,7 @@ export function LookalikeTable({ codes, skinTone }: LookalikeTableProps): ReactE
             onPress={() => router.navigate(`/first-aid/${code}`)}
             style={styles.columnHeader}
           >
-            <CulpritPicture culpritCode={code} size={48} />
+            <CulpritImage culpritCode={code} size={48} />
             <Text variant={textVariant} weight="extrabold" isCentered>
               {title}
             </Text>

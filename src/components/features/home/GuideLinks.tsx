@@ -12,17 +12,17 @@ const LINKS = [
   {
     label: 'Tick module',
     href: '/ticks',
-    renderPicture: (size: number) => <CulpritIllustration culpritCode="tick" size={size * 0.88} />,
+    renderImage: (size: number) => <CulpritIllustration culpritCode="tick" size={size * 0.88} />,
   },
   {
     label: 'Look-alikes',
     href: '/lookalikes',
-    renderPicture: () => <SkinMarkIllustration mark="bedbug" skinTone="medium" />,
+    renderImage: () => <SkinMarkIllustration mark="bedbug" skinTone="medium" />,
   },
   {
     label: 'First aid',
     href: '/guides',
-    renderPicture: (size: number) => <FirstAidIllustration size={size * 0.88} />,
+    renderImage: (size: number) => <FirstAidIllustration size={size * 0.88} />,
   },
 ];
 
@@ -34,7 +34,7 @@ export function GuideLinks(): ReactElement {
       </Text>
       <GuideGrid>
         {LINKS.map((link) => (
-          <GuideTile key={link.href} maxPictureSize={66} {...link} />
+          <GuideTile key={link.href} maxImageSize={66} {...link} />
         ))}
       </GuideGrid>
     </>

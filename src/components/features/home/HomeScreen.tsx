@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppIcon } from '@/components/illustrations/AppIcon';
-import { Entrance } from '@/components/ui/Entrance';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { Frame } from '@/components/ui/Frame';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -37,18 +37,18 @@ export function HomeScreen(): ReactElement {
         </>
       }
     >
-      <Entrance>
+      <FadeIn>
         <ScanCard hasScans={chains.length > 0} />
         {activeTracks.map((track) => (
           <TrackCard key={track.id} track={track} />
         ))}
-      </Entrance>
-      <Entrance index={1}>
+      </FadeIn>
+      <FadeIn index={1}>
         <RecentScans chains={chains.slice(0, RECENT_SCAN_COUNT)} />
-      </Entrance>
-      <Entrance index={2}>
+      </FadeIn>
+      <FadeIn index={2}>
         <GuideLinks />
-      </Entrance>
+      </FadeIn>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Mascot } from '@/components/illustrations/Mascot';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Halo } from '@/components/ui/Halo';
+import { ConcentricRings } from '@/components/ui/ConcentricRings';
 import { Column } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { Heading } from '@/components/ui/RichText';
@@ -24,9 +24,9 @@ export function ScanCard({ hasScans }: { hasScans: boolean }): ReactElement {
   return (
     <Card accent="brand" style={styles.card}>
       <View style={[styles.mascot, { margin: -mascotSize * 0.2 }]}>
-        <Halo size={mascotSize * 1.65}>
+        <ConcentricRings size={mascotSize * 1.65}>
           <Mascot size={mascotSize} />
-        </Halo>
+        </ConcentricRings>
       </View>
       <Column gap={8} align="flex-start" style={{ paddingRight: mascotSize * 0.8 }}>
         <Pill

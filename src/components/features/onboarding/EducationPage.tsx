@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 
 import { Mascot } from '@/components/illustrations/Mascot';
 import { ListCard } from '@/components/ui/Card';
-import { Entrance } from '@/components/ui/Entrance';
-import { Halo } from '@/components/ui/Halo';
+import { ConcentricRings } from '@/components/ui/ConcentricRings';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { ListRow } from '@/components/ui/ListRow';
 import { useHeroSize } from '@/hooks/useHeroSize';
 
@@ -16,15 +16,15 @@ export function EducationPage(): ReactElement {
   const size = useHeroSize(210);
   return (
     <>
-      <Halo size={size}>
+      <ConcentricRings size={size}>
         <Mascot size={size * 0.72} />
-      </Halo>
+      </ConcentricRings>
       <PageIntroduction
         label="Educational only"
         title={'A guide,\n**not a diagnosis.**'}
         message="Many marks look alike. Weltwise gives no medical diagnosis or treatment."
       />
-      <Entrance index={1}>
+      <FadeIn index={1}>
         <ListCard>
           <ListRow
             icon={ListOrdered}
@@ -42,7 +42,7 @@ export function EducationPage(): ReactElement {
             detail="Seek care if it gets worse"
           />
         </ListCard>
-      </Entrance>
+      </FadeIn>
     </>
   );
 }

@@ -1,4 +1,6 @@
+import { useRouter } from 'expo-router';
 import FaceSlightlyFrowning from 'lucide-react-native/icons/face-slightly-frowning';
+import Globe from 'lucide-react-native/icons/globe';
 import Orbit from 'lucide-react-native/icons/orbit';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Wind from 'lucide-react-native/icons/wind';
@@ -9,6 +11,7 @@ import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { formatRegion } from '@/content/regionLookup';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -21,12 +24,13 @@ const EMERGENCY_SIGNS = [
 ];
 
 export function EmergencyPage(): ReactElement {
+  const router = useRouter();
   const emergencyNumber = useSetting('emergencyNumber');
   const isConfirmed = useSetting('isEmergencyNumberConfirmed');
   const regionName = formatRegion(useSetting('region'));
   const numberAdvice = isConfirmed
-    ? `Your region is set to ${regionName}; change it in Settings.`
-    : `We couldn’t confirm ${emergencyNumber} for your region; check it in Settings.`;
+    ? `Your country is set to ${regionName}.`
+    : `We couldn’t confirm ${emergencyNumber} for your country.`;
 
   return (
     <>
@@ -47,6 +51,11 @@ export function EmergencyPage(): ReactElement {
         ))}
         <Text color="textSecondary">Don’t wait for a scan. {numberAdvice}</Text>
       </Banner>
+      <TextButton
+        label="Change country"
+        icon={Globe}
+        onPress={() => router.navigate('/settings/region')}
+      />
     </>
   );
 }

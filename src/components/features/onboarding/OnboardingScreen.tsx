@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,6 +11,7 @@ import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Text } from '@/components/ui/Text';
 import { SIZES } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useSaveSettings } from '@/hooks/useSetting';
 
 import { EducationPage } from './EducationPage';
@@ -24,14 +26,7 @@ export function OnboardingScreen(): ReactElement {
   const [isAccepted, setIsAccepted] = useState(false);
   const saveSettings = useSaveSettings();
   const Page = PAGES[pageIndex] ?? WelcomePage;
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setPageIndex(Math.max(0, pageIndex - 1));
-      return pageIndex > 0;
-    });
-    return () => subscription.remove();
-  }, [pageIndex]);
+  useHardwareBack(useIsFocused() && pageIndex > 0, () => setPageIndex(pageIndex - 1));
 
   const acceptanceFooter = (
     <>

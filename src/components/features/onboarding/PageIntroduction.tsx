@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Entrance } from '@/components/ui/Entrance';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { Column } from '@/components/ui/Layout';
 import { Heading } from '@/components/ui/RichText';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +16,7 @@ interface PageIntroductionProps {
 export function PageIntroduction({ label, title, message }: PageIntroductionProps): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
-    <Entrance>
+    <FadeIn>
       <Column gap={10} style={styles.text}>
         <Text variant="label" color="brand">
           {label}
@@ -26,7 +26,7 @@ export function PageIntroduction({ label, title, message }: PageIntroductionProp
           {message}
         </Text>
       </Column>
-    </Entrance>
+    </FadeIn>
   );
 }
 

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Mascot } from '@/components/illustrations/Mascot';
 import { SkinMarkIllustration } from '@/components/illustrations/SkinMarkIllustration';
 import { Card } from '@/components/ui/Card';
+import { ConcentricRings } from '@/components/ui/ConcentricRings';
 import { Badge, Frame } from '@/components/ui/Frame';
-import { Halo } from '@/components/ui/Halo';
 import { Column } from '@/components/ui/Layout';
 import { useHeroSize } from '@/hooks/useHeroSize';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { PageIntroduction } from './PageIntroduction';
-import { CulpritBadge } from '../culprits/CulpritPicture';
+import { CulpritBadge } from '../culprits/CulpritImage';
 import { CulpritSummary } from '../culprits/CulpritSummary';
 
 export function WelcomePage(): ReactElement {
@@ -19,8 +19,8 @@ export function WelcomePage(): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
     <>
-      <Column aria-hidden justify="center" style={styles.picture}>
-        <Halo size={size}>
+      <Column aria-hidden justify="center" style={styles.image}>
+        <ConcentricRings size={size}>
           <Badge size={size * 0.52}>
             <Frame size={size * 0.48} isRound>
               <SkinMarkIllustration mark="flea" skinTone="medium" />
@@ -38,7 +38,7 @@ export function WelcomePage(): ReactElement {
               <CulpritSummary culpritCode="flea" title="Likely flea" confidence={0.62} />
             </Card>
           )}
-        </Halo>
+        </ConcentricRings>
       </Column>
       <PageIntroduction
         label="Welcome to Weltwise"
@@ -50,7 +50,7 @@ export function WelcomePage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { flexGrow: 1 },
+  image: { flexGrow: 1 },
   mascot: { position: 'absolute', left: '60%', top: '49%' },
   example: {
     position: 'absolute',

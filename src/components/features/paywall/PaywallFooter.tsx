@@ -9,7 +9,6 @@ import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { PINNED_TEXT_MAX_SCALE } from '@/constants/typography';
 import { BILLING_OUTCOME_TEXT, formatPlanPrice } from '@/content/planText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Paywall } from '@/hooks/usePaywall';
@@ -41,12 +40,7 @@ export function PaywallFooter({ paywall, plan }: PaywallFooterProps): ReactEleme
         />
       )}
       <View>
-        <Text
-          variant="caption"
-          color="textTertiary"
-          isCentered
-          maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
-        >
+        <Text variant="caption" color="textTertiary" isCentered>
           Renews automatically. Cancel any time in your store.
         </Text>
         <Row gap={0} justify="space-evenly" canWrap>

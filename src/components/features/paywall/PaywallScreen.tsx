@@ -17,8 +17,8 @@ import { useRouteScan } from '@/hooks/useScans';
 import { showToast } from '@/services/toast';
 import type { PlanId } from '@/types/entitlement';
 
+import { PaywallBenefits } from './PaywallBenefits';
 import { PaywallFooter } from './PaywallFooter';
-import { PaywallPitch } from './PaywallPitch';
 import { PlanOptions } from './PlanOptions';
 import { WarningBanner } from '../triage/TriageBanner';
 import { WarningNotice } from '../triage/WarningNotice';
@@ -65,7 +65,7 @@ export function PaywallScreen(): ReactElement {
   return (
     <Screen header={header} footer={<PaywallFooter paywall={paywall} plan={selectedPlan} />}>
       <WarningBanner reasons={reasons} />
-      <PaywallPitch hasMascot={reasons.length === 0} />
+      <PaywallBenefits hasMascot={reasons.length === 0} />
       <PlanOptions paywall={paywall} selectedPlan={selectedPlan} onSelect={setSelectedPlanId} />
       <Footnote icon={ShieldCheck}>Emergency help and guides are always free.</Footnote>
     </Screen>

@@ -1,31 +1,52 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
 import { BODY_MAP_PATHS, BODY_MAP_VIEW_BOX } from '@/components/illustrations/bodyMapPaths';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { BODY_MAP_SIZE, type BodySide, findNearestBodySite } from '@/domain/bodyMap';
 import { useTheme } from '@/hooks/useTheme';
 import { playHaptic } from '@/services/haptics';
-import type { BodySite } from '@/types/api';
+import type { Point } from '@/types/geometry';
 
 import type { BodySiteInputProps } from './BodySiteChips';
 
-const SIDES = ['front', 'back'] as const;
+const MAX_TAP_DISTANCE = 10;
 
 /** A shortcut for sighted users. `BodySiteChips` is the accessible control for the same value. */
-export function BodyMap({ value, onChange }: BodySiteInputProps): ReactElement {
-  const { colors } = useTheme();
-
-  function selectSite(bodySite: BodySite): void {
-    playHaptic('selection');
-    onChange(bodySite);
-  }
-
+export function BodyMap(props: BodySiteInputProps): ReactElement {
   return (
     <Row aria-hidden gap={0} justify="space-evenly">
-      {SIDES.map((side) => (
-        <Column key={side} gap={4} align="center">
-          <Svg width={124} height={258} viewBox={BODY_MAP_VIEW_BOX}>
+      <BodyFigure side="front" {...props} />
+      <BodyFigure side="back" {...props} />
+    </Row>
+  );
+}
+
+function BodyFigure({
+  side,
+  value,
+  onChange,
+}: BodySiteInputProps & { side: BodySide }): ReactElement {
+  const { colors } = useTheme();
+
+  function selectSiteAt(point: Point): void {
+    playHaptic('selection');
+    onChange(findNearestBodySite(side, point));
+  }
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: (event) => selectSiteAt(event),
+  });
+
+  return (
+    <Column gap={4} align="center">
+      <GestureDetector gesture={tapGesture} touchAction="pan-y">
+        <View>
+          <Svg {...BODY_MAP_SIZE} viewBox={BODY_MAP_VIEW_BOX}>
             {BODY_MAP_PATHS[side].map(({ bodySite, path }) => (
               <Path
                 key={bodySite}
@@ -34,15 +55,14 @@ export function BodyMap({ value, onChange }: BodySiteInputProps): ReactElement {
                 stroke={colors.card}
                 strokeWidth={1.5}
                 strokeLinejoin="round"
-                onPress={() => selectSite(bodySite)}
               />
             ))}
           </Svg>
-          <Text variant="label" color="textTertiary">
-            {side}
-          </Text>
-        </Column>
-      ))}
-    </Row>
+        </View>
+      </GestureDetector>
+      <Text variant="label" color="textTertiary">
+        {side}
+      </Text>
+    </Column>
   );
 }

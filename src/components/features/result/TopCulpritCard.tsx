@@ -13,7 +13,7 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { Culprit, Scan } from '@/types/scan';
 
 import { CulpritLinks } from './CulpritLinks';
-import { CulpritPicture } from '../culprits/CulpritPicture';
+import { CulpritImage } from '../culprits/CulpritImage';
 import { ScanPhotoButton } from '../scan/ScanPhoto';
 
 export function TopCulpritCard({ scan, culprit }: { scan: Scan; culprit: Culprit }): ReactElement {
@@ -26,7 +26,7 @@ export function TopCulpritCard({ scan, culprit }: { scan: Scan; culprit: Culprit
     <Card accent="teal">
       <Row gap={16}>
         <ProgressRing fraction={confidence} size={ringSize} strokeWidth={ringSize * 0.085}>
-          <CulpritPicture culpritCode={culpritCode} size={ringSize * 0.72} isRound />
+          <CulpritImage culpritCode={culpritCode} size={ringSize * 0.72} isRound />
         </ProgressRing>
         <Column accessible gap={2} isFlexible>
           <Text variant="label" color="textTertiary">

@@ -13,12 +13,12 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { EMERGENCY_REGIONS } from '@/content/emergencyRegions';
 import { formatRegion } from '@/content/regionLookup';
-import { getRegionSettings, searchRegions } from '@/domain/region';
+import { searchRegions } from '@/domain/region';
 import { useAction } from '@/hooks/useAction';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSetting } from '@/hooks/useSetting';
-import { settingsStore } from '@/stores/settingsStore';
+import { saveRegion, settingsStore } from '@/stores/settingsStore';
 import type { EmergencyRegion } from '@/types/content';
 
 export function RegionScreen(): ReactElement {
@@ -29,8 +29,7 @@ export function RegionScreen(): ReactElement {
   const [query, setQuery] = useState('');
 
   const selectRegion = useAction(async (region: EmergencyRegion) => {
-    // Choosing the current region again keeps a number that the user has edited.
-    if (region.code !== currentCode) await settingsStore.saveChanges(getRegionSettings(region));
+    await saveRegion(region);
     if (settingsStore.getValue().isEmergencyNumberConfirmed) goBack();
     else router.replace('/settings/emergency-number');
   });

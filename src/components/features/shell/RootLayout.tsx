@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useStartup } from '@/hooks/useStartup';
@@ -21,7 +22,9 @@ export function RootLayout(): ReactElement {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-          <StartupGate />
+          <SheetHost>
+            <StartupGate />
+          </SheetHost>
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -7,6 +7,7 @@ import { useReminderSync } from '@/hooks/useReminderSync';
 import { useSetting } from '@/hooks/useSetting';
 import { useTheme } from '@/hooks/useTheme';
 
+// Unlisted routes, such as the country picker, can also be opened during onboarding.
 const PUSHED_ROUTES = [
   '(tabs)',
   'scan/[scanId]/index',
@@ -22,8 +23,6 @@ const PUSHED_ROUTES = [
   'tick-removal',
   'settings/index',
   'settings/person',
-  'settings/region',
-  'settings/emergency-number',
   'legal/[documentId]',
 ];
 

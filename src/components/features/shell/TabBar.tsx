@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { GradientFill } from '@/components/ui/GradientFill';
 import { Icon } from '@/components/ui/Icon';
@@ -22,6 +22,9 @@ export const TABS = [
   { routeName: 'ticks', label: 'Ticks', icon: Bug },
   { routeName: 'guides', label: 'Guides', icon: BookOpen },
 ];
+
+/** iOS has no accessibility trait for `tab`. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The Scan button occupies the gap before this tab. */
 const TAB_INDEX_AFTER_SCAN_BUTTON = 2;
@@ -42,7 +45,7 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps): ReactElemen
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => route && navigateToTab(route.key)}

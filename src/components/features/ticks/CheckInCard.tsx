@@ -50,8 +50,8 @@ function ReportRow({ track, report, label }: ReportRowProps): ReactElement {
   const addReport = useAction(() => setTrackReport(track, report, true));
   return (
     <ConfirmedAction
-      title="Was this a mistake?"
-      message="A fever or rash after a tick bite still needs a doctor, even once it has passed."
+      title="Remove this report?"
+      message="Remove it only if it was a mistake or a clinician has seen it. A fever or rash that has passed still needs a doctor."
       confirmLabel="Yes, remove it"
       onConfirm={() => setTrackReport(track, report, false)}
     >

@@ -7,8 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Heading } from '@/components/ui/RichText';
 import { Text } from '@/components/ui/Text';
+import { REMINDER_DAYS_TEXT } from '@/content/trackText';
 
-import { CulpritPicture } from '../culprits/CulpritPicture';
+import { CulpritImage } from '../culprits/CulpritImage';
 
 export function StartTrackCard({ scanId }: { scanId?: string }): ReactElement {
   const router = useRouter();
@@ -21,10 +22,10 @@ export function StartTrackCard({ scanId }: { scanId?: string }): ReactElement {
           </Text>
           <Heading variant="section">{'Watch the skin\n**for 30 days**'}</Heading>
         </Column>
-        <CulpritPicture culpritCode="tick" size={84} isRound />
+        <CulpritImage culpritCode="tick" size={84} isRound />
       </Row>
       <Text color="textSecondary">
-        Illness from a tick can show weeks later. We’ll remind you to check on days 3, 7, 14 and 30.
+        Illness from a tick can show weeks later. We’ll remind you to check on {REMINDER_DAYS_TEXT}.
       </Text>
       <Button
         label="Track a tick bite"

@@ -21,7 +21,7 @@ import { SourceCredit } from '../guides/SourceCredit';
 
 export function TickRemovalSection(): ReactElement {
   const styles = useStyles();
-  const pictureSize = useIsCompactLayout() ? 72 : 96;
+  const imageSize = useIsCompactLayout() ? 72 : 96;
   const { steps, warnings, sources } = getTickRemovalGuide(useSetting('region'));
   const [firstWarning, ...otherWarnings] = warnings;
 
@@ -36,8 +36,8 @@ export function TickRemovalSection(): ReactElement {
         {steps.map(({ drawing, title, detail }, index) => (
           <Fragment key={drawing}>
             <Row accessible>
-              <Frame size={pictureSize}>
-                <TickRemovalIllustration drawing={drawing} size={pictureSize} />
+              <Frame size={imageSize}>
+                <TickRemovalIllustration drawing={drawing} size={imageSize} />
               </Frame>
               <Column gap={2} isFlexible>
                 <Text variant="label" color="teal">

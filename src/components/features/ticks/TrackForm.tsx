@@ -8,6 +8,7 @@ import { StackHeader } from '@/components/ui/Header';
 import { Footnote } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { REMINDER_DAYS_TEXT } from '@/content/trackText';
 import { validateTrackDates } from '@/domain/tickTrack';
 import { useAction } from '@/hooks/useAction';
 import { useNow } from '@/hooks/useNow';
@@ -42,7 +43,7 @@ export function TrackForm({
 
   const footer = (
     <>
-      <Footnote icon={Bell}>Reminders come at 9:00 on days 3, 7, 14 and 30.</Footnote>
+      <Footnote icon={Bell}>{`Reminders come at 9:00 on ${REMINDER_DAYS_TEXT}.`}</Footnote>
       <Button
         label={submitLabel}
         isDisabled={dateError !== null}

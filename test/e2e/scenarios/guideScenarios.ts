@@ -1,6 +1,6 @@
-import type { Tours } from '.';
+import type { Scenarios } from '.';
 
-export const guideTours: Tours = {
+export const guideScenarios: Scenarios = {
   async guides(app, inspectState) {
     await app.completeOnboarding();
     await app.openTab('Guides');

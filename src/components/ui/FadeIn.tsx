@@ -10,14 +10,14 @@ import Animated, {
 
 import { MOTION, SIZES } from '@/constants/layout';
 
-interface EntranceProps {
+interface FadeInProps {
   /** Position in the stagger. */
   index?: number;
   children: ReactNode;
 }
 
 /** Fades and raises its children once. Reanimated skips the animation under reduced motion. */
-export function Entrance({ index = 0, children }: EntranceProps): ReactElement {
+export function FadeIn({ index = 0, children }: FadeInProps): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
     const timing = { duration: MOTION.entranceMs, easing: Easing.out(Easing.quad) };

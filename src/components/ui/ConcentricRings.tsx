@@ -8,11 +8,17 @@ import { Column } from './Layout';
 
 const RING_RADII = [50, 41, 32];
 
-/** Soft concentric circles behind a centered picture. */
-export function Halo({ size, children }: { size: number; children: ReactNode }): ReactElement {
+/** Soft concentric circles behind a centered image. */
+export function ConcentricRings({
+  size,
+  children,
+}: {
+  size: number;
+  children: ReactNode;
+}): ReactElement {
   const { colors } = useTheme();
   return (
-    <Column align="center" justify="center" style={[styles.halo, { width: size, height: size }]}>
+    <Column align="center" justify="center" style={[styles.rings, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           {RING_RADII.map((radius) => (
@@ -32,4 +38,4 @@ export function Halo({ size, children }: { size: number; children: ReactNode }):
   );
 }
 
-const styles = StyleSheet.create({ halo: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ rings: { alignSelf: 'center' } });

@@ -1,7 +1,7 @@
-import type { Tours } from '.';
+import type { Scenarios } from '.';
 import { buildScanResult } from '../../support/factories';
 
-export const scanTours: Tours = {
+export const scanScenarios: Scenarios = {
   async onboarding(app, inspectState) {
     await inspectState('welcome', 'No bug needed.');
     await app.pressButtons('Continue');

@@ -7,16 +7,16 @@ import type { CulpritCode } from '@/types/api';
 
 const ILLUSTRATION_SCALE = 0.84;
 
-interface CulpritPictureProps {
+interface CulpritImageProps {
   culpritCode: CulpritCode;
   size: number;
 }
 
-export function CulpritPicture({
+export function CulpritImage({
   culpritCode,
   size,
   isRound,
-}: CulpritPictureProps & { isRound?: boolean }): ReactElement {
+}: CulpritImageProps & { isRound?: boolean }): ReactElement {
   return (
     <Frame size={size} isRound={isRound}>
       <CulpritIllustration culpritCode={culpritCode} size={size * ILLUSTRATION_SCALE} />
@@ -24,7 +24,7 @@ export function CulpritPicture({
   );
 }
 
-interface CulpritBadgeProps extends CulpritPictureProps {
+interface CulpritBadgeProps extends CulpritImageProps {
   left: DimensionValue;
   top: DimensionValue;
 }

@@ -1,6 +1,6 @@
-import type { Tours } from '.';
+import type { Scenarios } from '.';
 
-export const accountTours: Tours = {
+export const accountScenarios: Scenarios = {
   async settings(app, inspectState) {
     await app.completeOnboarding();
     await app.runDevCommand('Load sample scans');

@@ -3,31 +3,31 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Mascot } from '@/components/illustrations/Mascot';
-import { Halo } from '@/components/ui/Halo';
+import { ConcentricRings } from '@/components/ui/ConcentricRings';
 import { BulletList } from '@/components/ui/IconText';
 import { Column } from '@/components/ui/Layout';
 import { Heading } from '@/components/ui/RichText';
 import { Text } from '@/components/ui/Text';
 import { useScanAccess } from '@/hooks/useEntitlement';
 
-import { CulpritBadge } from '../culprits/CulpritPicture';
+import { CulpritBadge } from '../culprits/CulpritImage';
 
 const BENEFITS = ['Scan for everyone you look after', 'Add follow-up photos as it heals'];
 
-/** On a shorter screen the picture and benefits would push the prices out of view. */
+/** On a shorter screen the image and benefits would push the prices out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 760;
 
-export function PaywallPitch({ hasMascot }: { hasMascot: boolean }): ReactElement {
+export function PaywallBenefits({ hasMascot }: { hasMascot: boolean }): ReactElement {
   const access = useScanAccess();
   const isTall = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   return (
-    <Column gap={8} align="center" justify="center" style={styles.pitch}>
+    <Column gap={8} align="center" justify="center" style={styles.container}>
       {hasMascot && isTall && (
-        <Halo size={156}>
+        <ConcentricRings size={156}>
           <Mascot size={124} />
           <CulpritBadge culpritCode="mosquito" size={58} left="-30%" top="32%" />
           <CulpritBadge culpritCode="bee_wasp" size={58} left="93%" top="32%" />
-        </Halo>
+        </ConcentricRings>
       )}
       <Text variant="label" color="brand" isCentered>
         {access === 'exhausted' ? 'You’ve used your free scan' : 'Weltwise Unlimited'}
@@ -44,4 +44,4 @@ export function PaywallPitch({ hasMascot }: { hasMascot: boolean }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ pitch: { flexGrow: 1 }, benefits: { paddingTop: 4 } });
+const styles = StyleSheet.create({ container: { flexGrow: 1 }, benefits: { paddingTop: 4 } });

@@ -1,7 +1,7 @@
-import type { Tours } from '.';
+import type { Scenarios } from '.';
 import { buildErrorResponse, buildPoorResult } from '../../support/factories';
 
-export const uploadTours: Tours = {
+export const uploadScenarios: Scenarios = {
   async upload(app, inspectState) {
     await app.page.clock.install();
     await app.page.reload();

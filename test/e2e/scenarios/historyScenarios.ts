@@ -1,6 +1,6 @@
-import type { Tours } from '.';
+import type { Scenarios } from '.';
 
-export const historyTours: Tours = {
+export const historyScenarios: Scenarios = {
   async history(app, inspectState) {
     await app.completeOnboarding();
     await app.openTab('History');
