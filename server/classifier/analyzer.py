@@ -7,11 +7,10 @@ from pathlib import Path
 
 from PIL import Image
 
-from classifier.preprocessing import create_views
 from classifier.quality import find_quality_defect
 from classifier.ranking import apply_answers, rank_culprits
 from classifier.runtime import ImageModel
-from classifier.scores import Calibration, PhotoScores, calibrate_logits
+from classifier.scores import Calibration, calibrate_logits
 from classifier.triage import (
     find_photo_reasons,
     find_ranking_reasons,
@@ -39,7 +38,7 @@ class Analyzer:
         symptom_reasons = find_symptom_reasons(answers.symptoms)
         if quality_reason := find_quality_defect(image):
             return self._build_analysis(quality_reason, (), symptom_reasons)
-        scores = self.score_image(image)
+        scores = calibrate_logits(self._model.run_photo(image), self._calibration)
         if not scores.shows_skin:
             return self._build_analysis(QualityReason.NO_SKIN, (), symptom_reasons)
 
@@ -47,10 +46,6 @@ class Analyzer:
         # The photo's own reasons always count, so that answers never lower triage.
         reasons = symptom_reasons | find_photo_reasons(scores) | find_ranking_reasons(culprits[0])
         return self._build_analysis(None, culprits, reasons)
-
-    def score_image(self, image: Image.Image) -> PhotoScores:
-        logits = self._model.run_views(create_views(image)).mean(axis=0)
-        return calibrate_logits(logits, self._calibration)
 
     def _build_analysis(
         self,

@@ -22,6 +22,8 @@ def create_views(image: Image.Image) -> list[Image.Image]:
     The centre square is undistorted. The whole frame keeps a mark that lies near an edge, and is
     mirrored so that the two views differ for a square photo too.
     """
+    # Averaging pixel blocks down to twice the input size is much faster than bicubic alone.
+    image = image.reduce(max(1, max(image.size) // (2 * INPUT_SIDE_PX)))
     center_view = ImageOps.fit(image, INPUT_SIZE, Image.Resampling.BICUBIC)
     return [center_view, ImageOps.mirror(resize_to_input(image))]
 

@@ -1,7 +1,7 @@
 """Photo checks that need no model. docs/model.md gives the data behind each threshold."""
 
 import numpy as np
-from PIL import Image, ImageOps
+from PIL import Image
 
 from classifier.types import QualityReason
 
@@ -12,6 +12,7 @@ MIN_HIGHLIGHT_LEVEL = 68
 CLIPPED_LEVEL = 245
 MAX_CLIPPED_FRACTION = 0.7
 MEDIUM_DETAIL_SCALE = 8
+MEDIUM_DETAIL_FLOOR = 9
 MIN_SHARPNESS = 1.0
 
 
@@ -32,22 +33,23 @@ def find_quality_defect(image: Image.Image) -> QualityReason | None:
 
 def _create_thumbnail(image: Image.Image) -> Image.Image:
     """Never enlarge, which would look like blur, and keep `MIN_SIDE_PX` of a narrow photo."""
-    scale = max(MEASUREMENT_SIDE_PX / max(image.size), MIN_SIDE_PX / min(image.size))
-    return ImageOps.scale(image, min(scale, 1))
+    scale = min(1, max(MEASUREMENT_SIDE_PX / max(image.size), MIN_SIDE_PX / min(image.size)))
+    return image.resize((round(image.width * scale), round(image.height * scale)), reducing_gap=1)
 
 
 def _measure_highlight_level(image: Image.Image) -> float:
     """Well-lit dark skin has a low mean but bright highlights; an underexposed photo has none."""
-    return float(np.percentile(np.asarray(image).max(axis=2), HIGHLIGHT_PERCENTILE))
+    brightest_channel = np.max([np.asarray(channel) for channel in image.split()], axis=0)
+    return float(np.percentile(brightest_channel, HIGHLIGHT_PERCENTILE))
 
 
 def _measure_sharpness(luminance: Image.Image) -> float:
     """Compare fine with medium detail, because sharp skin has little of either.
 
-    The square root keeps compression noise in a featureless photo from counting as sharpness.
+    The square root and the floor keep a featureless photo's JPEG noise from counting as sharpness.
     """
     medium_detail = _measure_detail(luminance.reduce(MEDIUM_DETAIL_SCALE))
-    return _measure_detail(luminance) / float(np.sqrt(max(medium_detail, 1)))
+    return _measure_detail(luminance) / float(np.sqrt(max(medium_detail, MEDIUM_DETAIL_FLOOR)))
 
 
 def _measure_detail(luminance: Image.Image) -> float:

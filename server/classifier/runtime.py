@@ -6,7 +6,7 @@ from pathlib import Path
 import onnxruntime
 from PIL import Image
 
-from classifier.preprocessing import FloatArray, convert_to_batch
+from classifier.preprocessing import FloatArray, convert_to_batch, create_views
 
 INPUT_NAME = "image"
 
@@ -29,3 +29,8 @@ class ImageModel:
         """Return one output row per view."""
         outputs: list[FloatArray] = self._session.run(None, {INPUT_NAME: convert_to_batch(views)})
         return outputs[0]
+
+    def run_photo(self, image: Image.Image) -> FloatArray:
+        """Return the mean output over the views of `image`."""
+        mean_output: FloatArray = self.run_views(create_views(image)).mean(axis=0)
+        return mean_output
