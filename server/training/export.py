@@ -26,6 +26,7 @@ def export_model(network: torch.nn.Module, model_path: Path) -> None:
         node.ClearField("metadata_props")
     _store_weights_as_float16(model.graph)
     onnx.checker.check_model(model)
+    model_path.parent.mkdir(exist_ok=True)
     onnx.save(model, model_path)
 
 

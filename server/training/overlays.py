@@ -25,8 +25,8 @@ def add_coin(image: Image.Image, rng: Generator) -> Image.Image:
 def add_pen_outline(image: Image.Image, rng: Generator) -> Image.Image:
     """Draw an irregular, possibly open or dashed, ring around the centre."""
     angles = rng.uniform(0, 2 * np.pi) + np.linspace(0, rng.uniform(1.4, 2) * np.pi, 72)
-    radii = rng.uniform(0.26, 0.44) * min(image.size)
-    radii *= 1 + rng.uniform(-0.1, 0.1) * np.sin(2 * angles) + 0.04 * np.cos(3 * angles)
+    radius = rng.uniform(0.26, 0.44) * min(image.size)
+    radii = radius * (1 + rng.uniform(-0.1, 0.1) * np.sin(2 * angles) + 0.04 * np.cos(3 * angles))
     xs = image.width / 2 + radii * np.cos(angles)
     ys = image.height / 2 + radii * np.sin(angles)
     points = list(zip(xs.tolist(), ys.tolist(), strict=True))
