@@ -13,6 +13,7 @@ export const BILLING_SCENARIOS = [
   'pending',
   'refused',
   'network_error',
+  'slow',
   'annual_to_restore',
 ] as const;
 export type BillingScenario = (typeof BILLING_SCENARIOS)[number];
@@ -36,6 +37,7 @@ interface BillingState {
   pendingPlanId: PlanId | null;
 }
 
+const SLOW_RESPONSE_MS = 8000;
 const STORAGE_KEY = 'dev:billing';
 const INITIAL_STATE: BillingState = {
   scenario: 'success',
@@ -57,12 +59,14 @@ async function updateState(changes: Partial<BillingState>): Promise<void> {
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ ...(await loadState()), ...changes }));
 }
 
-/** Loads the state as a request to the store would, so it rejects in `network_error`. */
+/** Loads the state as a request to the store would, so it can reject or be slow. */
 async function fetchState(): Promise<BillingState> {
   const state = await loadState();
   if (state.scenario === 'network_error') {
     throw new Error('The fake store is unreachable in scenario network_error');
   }
+  if (state.scenario === 'slow')
+    await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
   return state;
 }
 

@@ -36,3 +36,7 @@ export function formatRetryAdvice(retryAt: string, now: Date): string {
   if (retryDate <= now) return 'You can try again now.';
   return `Try again in about ${formatDistanceStrict(retryDate, now)}.`;
 }
+
+export function formatHours(hours: number): string {
+  return hours < 72 ? `${hours} h` : `${Math.round(hours / 24)} days`;
+}

@@ -1,7 +1,7 @@
 import { MILLIMETERS_PER_UNIT } from '@/domain/measurement';
 import { OWNER_NAME } from '@/domain/persons';
 import { getConfidencePercent, getLikelyCulprit } from '@/domain/ranking';
-import { getDayOffset, getLatestScan, getOpenWarnings } from '@/domain/scanChain';
+import { getDayOffset, getLatestScan, getOpenWarnings, type Warning } from '@/domain/scanChain';
 import type { BodySite, Symptom } from '@/types/api';
 import type { Scan, ScanChain } from '@/types/scan';
 
@@ -10,6 +10,8 @@ import { ARTICLES } from './articles';
 import { formatDate, formatRelativeDate } from './dateText';
 import { formatCount, joinDetails } from './text';
 import { getReasonSubject } from './triageText';
+
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
 
 export function formatScanTitle({ status, culprits }: Scan): string {
   if (status === 'pending') return 'Not sent yet';
@@ -23,8 +25,10 @@ export function formatScanTitle({ status, culprits }: Scan): string {
   return culpritCode === 'other' ? title : `Likely ${title.toLowerCase()}`;
 }
 
+/** A right-to-left name is isolated, so that it does not reorder the text around it. */
 export function formatPerson(personLabel: string | null): string {
-  return personLabel ?? OWNER_NAME;
+  const name = personLabel ?? OWNER_NAME;
+  return RIGHT_TO_LEFT_PATTERN.test(name) ? `\u200e\u2068${name}\u2069` : name;
 }
 
 export function formatPersonAndSite(subject: {
@@ -50,8 +54,14 @@ export function formatTopWarning(chain: ScanChain, now: Date): string | null {
   const [warning] = getOpenWarnings(chain);
   if (!warning) return null;
 
-  const date = chain.length > 1 && formatDate(warning.scan.createdAt, now);
+  const { occurredAt } = warning;
+  const date = occurredAt !== getLatestScan(chain).createdAt && formatDate(occurredAt, now);
   return joinDetails([getReasonSubject(warning.reason), date]);
+}
+
+export function formatWarningDate({ scan, occurredAt }: Warning, now: Date): string {
+  const prefix = occurredAt === scan.createdAt ? 'From the scan of' : 'Reported';
+  return `${prefix} ${formatDate(occurredAt, now)}`;
 }
 
 export function formatSymptoms(symptoms: Symptom[]): string {

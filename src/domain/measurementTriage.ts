@@ -16,12 +16,12 @@ const LARGE_TICK_MARK_MM = 50;
 const MEASUREMENT_REASONS: readonly ReasonCode[] = ['mark_growing', 'large_tick_mark'];
 
 /** Recomputes both measurement reasons for every scan of a chain, oldest first. */
-export function applyMeasurementRules(chain: Scan[], hasTickTrack: boolean): Scan[] {
+export function applyMeasurementRules(chain: Scan[], isTickBite: boolean): Scan[] {
   return chain.map((scan, index) => {
     const widthMm = scan.measurement?.markWidthMm ?? 0;
     const reasons: ReasonCode[] = [];
     if (hasGrown(scan, chain.slice(0, index))) reasons.push('mark_growing');
-    if (hasTickTrack && widthMm >= LARGE_TICK_MARK_MM) reasons.push('large_tick_mark');
+    if (isTickBite && widthMm >= LARGE_TICK_MARK_MM) reasons.push('large_tick_mark');
     return replaceRuleReasons(scan, MEASUREMENT_REASONS, reasons);
   });
 }

@@ -10,6 +10,12 @@ import { createTriage, getUrgency } from './triage';
 /** `reviewed` and `unanalyzed` have no open warning, but neither justifies a green banner. */
 export type ChainStatus = Urgency | 'reviewed' | 'unanalyzed';
 
+export interface Warning {
+  reason: ReasonCode;
+  scan: Scan;
+  occurredAt: string;
+}
+
 /**
  * Groups scans into chains, most recently updated first. Follow-ups whose first scan is
  * unreadable still form a chain, headed by the oldest of them.
@@ -51,11 +57,11 @@ export function getOpenReasons(scans: Scan[]): ReasonCode[] {
 }
 
 /** Each open reason, most urgent first, with the most recent scan that has it. */
-export function getOpenWarnings(chain: ScanChain): { reason: ReasonCode; scan: Scan }[] {
-  return getOpenReasons(chain).map((reason) => ({
-    reason,
-    scan: chain.findLast((scan) => getOpenReasons([scan]).includes(reason)) ?? chain[0],
-  }));
+export function getOpenWarnings(chain: ScanChain): Warning[] {
+  return getOpenReasons(chain).map((reason) => {
+    const scan = chain.findLast((entry) => getOpenReasons([entry]).includes(reason)) ?? chain[0];
+    return { reason, scan, occurredAt: scan.reportTimes?.[reason] ?? scan.createdAt };
+  });
 }
 
 /** The status that one scan had before any review by a clinician. */

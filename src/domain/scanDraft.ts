@@ -52,6 +52,8 @@ export function getFollowUpAnswers(chain: ScanChain, now: Date): DraftAnswers {
   const answers = getCurrentAnswers(getLatestScan(chain), now);
   return {
     ...answers,
+    // The maximum, because each follow-up's own hours were rounded down when it was entered.
+    hoursText: String(Math.max(...chain.map((scan) => getCurrentHours(scan, now)))),
     symptoms: [],
     warningSigns: answers.warningSigns.filter((sign) => PERSONAL_RISK_SIGNS.includes(sign)),
     note: '',

@@ -2,16 +2,15 @@ import type { Point, Size } from '@/types/geometry';
 import type { Scan, ScanChain } from '@/types/scan';
 
 const PADDING = { horizontal: 30, top: 26, bottom: 26 };
-const MIN_LABEL_SPACING = 56;
+const MIN_LABEL_SPACING = 52;
 
-export interface SizeChartPoint extends Point {
+interface PlottedPoint extends Point {
   scan: Scan;
   widthMm: number;
-  hasLabel: boolean;
 }
 
 export interface SizeChartLayout {
-  points: SizeChartPoint[];
+  points: (PlottedPoint & { hasLabel: boolean })[];
   baselineY: number;
   /** SVG path data. */
   linePath: string;
@@ -32,20 +31,34 @@ export function getSizeChartLayout(chain: ScanChain, size: Size): SizeChartLayou
   const startTime = Math.min(...samples.map(({ time }) => time));
   const durationMs = Math.max(1, ...samples.map(({ time }) => time - startTime));
   const maxWidthMm = Math.max(...samples.map(({ widthMm }) => widthMm));
-  const left = PADDING.horizontal;
-  const right = size.width - PADDING.horizontal;
+  const plotWidth = size.width - 2 * PADDING.horizontal;
   const baselineY = size.height - PADDING.bottom;
 
-  let previousLabelX = -Infinity;
-  const points = samples.map(({ scan, widthMm, time }, index) => {
-    const x = left + ((time - startTime) / durationMs) * (right - left);
-    const y = baselineY - (widthMm / maxWidthMm) * (baselineY - PADDING.top);
-    const isLast = index === samples.length - 1;
-    const hasLabel = isLast || Math.min(x - previousLabelX, right - x) >= MIN_LABEL_SPACING;
-    if (hasLabel) previousLabelX = x;
-    return { x, y, scan, widthMm, hasLabel };
-  });
-
+  const points = samples.map(({ scan, widthMm, time }) => ({
+    scan,
+    widthMm,
+    x: PADDING.horizontal + ((time - startTime) / durationMs) * plotWidth,
+    y: baselineY - (widthMm / maxWidthMm) * (baselineY - PADDING.top),
+  }));
+  const labeledPoints = selectLabeledPoints(points);
   const linePath = `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
-  return { points, baselineY, linePath, areaPath: `${linePath}V${baselineY}H${left}Z` };
+
+  return {
+    points: points.map((point) => ({ ...point, hasLabel: labeledPoints.includes(point) })),
+    baselineY,
+    linePath,
+    areaPath: `${linePath}V${baselineY}H${PADDING.horizontal}Z`,
+  };
+}
+
+/** Where labels would overlap, the widest measurement keeps its label, and then the newest. */
+function selectLabeledPoints(points: PlottedPoint[]): PlottedPoint[] {
+  const selectedPoints = [
+    points.reduce((widest, point) => (point.widthMm >= widest.widthMm ? point : widest)),
+  ];
+  for (const point of [...points].reverse()) {
+    const hasRoom = selectedPoints.every(({ x }) => Math.abs(x - point.x) >= MIN_LABEL_SPACING);
+    if (hasRoom) selectedPoints.push(point);
+  }
+  return selectedPoints;
 }

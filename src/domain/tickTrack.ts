@@ -1,5 +1,10 @@
 import type { Scan } from '@/types/scan';
-import type { TickTrack, TickTrackDetails } from '@/types/tickTrack';
+import {
+  TICK_REPORTS,
+  type TickReport,
+  type TickTrack,
+  type TickTrackDetails,
+} from '@/types/tickTrack';
 import type { CalendarDate } from '@/types/time';
 
 import { addCalendarDays, countDaysBetween, getCalendarDate } from './calendarDate';
@@ -99,6 +104,15 @@ export function isTrackActive(track: TickTrack): boolean {
   return track.endDate === null;
 }
 
+export function getOpenReports(track: TickTrack): TickReport[] {
+  return TICK_REPORTS.filter((report) => track[report]);
+}
+
+/** Ending a track stops its reminders, but does not hide a warning. */
+export function needsAttention(track: TickTrack): boolean {
+  return isTrackActive(track) || getOpenReports(track).length > 0;
+}
+
 export type TrackPhase = 'watching' | 'check_in_due' | 'complete' | 'ended';
 
 export function getTrackPhase(track: TickTrack, now: Date): TrackPhase {
@@ -113,10 +127,11 @@ export function isInPreventiveTreatmentWindow(track: TickTrack, now: Date): bool
   return dayCount <= PREVENTIVE_TREATMENT_WINDOW_DAYS;
 }
 
-/** Active tracks first, then by bite date, descending. */
+/** Tracks with reports first, then active ones, then by bite date, descending. */
 export function sortTracks(tracks: TickTrack[]): TickTrack[] {
   return [...tracks].sort(
     (first, second) =>
+      getOpenReports(second).length - getOpenReports(first).length ||
       Number(isTrackActive(second)) - Number(isTrackActive(first)) ||
       compareIsoStrings(second.biteDate, first.biteDate),
   );

@@ -1,9 +1,10 @@
 import type { Scan } from '@/types/scan';
-import { TICK_REPORTS, type TickReport, type TickTrack } from '@/types/tickTrack';
+import type { TickReport, TickTrack } from '@/types/tickTrack';
 import type { ReasonCode, Triage } from '@/types/triage';
 
 import { getOpenReasons } from './scanChain';
 import { replaceRuleReasons } from './scanTransitions';
+import { getOpenReports } from './tickTrack';
 import { createTriage } from './triage';
 
 const REPORT_REASONS: Record<TickReport, ReasonCode> = {
@@ -19,31 +20,50 @@ const BULLSEYE_REASONS: readonly ReasonCode[] = [
 
 /** Includes the open warnings of the track's scans, so a report never lowers an emergency. */
 export function getTrackTriage(track: TickTrack, scans: Scan[]): Triage {
-  const reportReasons = TICK_REPORTS.filter((report) => track[report]).map(
-    (report) => REPORT_REASONS[report],
-  );
-  return createTriage([...reportReasons, ...getOpenReasons(scans)]);
+  return createTriage([...getReportReasons(track), ...getOpenReasons(scans)]);
+}
+
+/** The open reports on all of one person's tracks. */
+export function getPersonReportReasons(
+  tracks: TickTrack[],
+  personLabel: string | null,
+): ReasonCode[] {
+  const personTracks = tracks.filter((track) => track.personLabel === personLabel);
+  return createTriage(personTracks.flatMap(getReportReasons)).reasons;
 }
 
 /** The reason is removed first, so that a repeated report is open even after a review. */
-export function applyTickReport(scan: Scan, report: TickReport, isReported: boolean): Scan {
+export function addTickReport(scan: Scan, report: TickReport, now: Date): Scan {
   const reason = REPORT_REASONS[report];
-  const unreportedScan = replaceRuleReasons(scan, [reason], []);
-  return isReported ? replaceRuleReasons(unreportedScan, [], [reason]) : unreportedScan;
+  return {
+    ...replaceRuleReasons(removeTickReport(scan, report), [], [reason]),
+    reportTimes: { ...scan.reportTimes, [reason]: now.toISOString() },
+  };
+}
+
+export function removeTickReport(scan: Scan, report: TickReport): Scan {
+  return replaceRuleReasons(scan, [REPORT_REASONS[report]], []);
 }
 
 export function isTickResult(scan: Scan): boolean {
   return scan.culprits[0]?.culpritCode === 'tick';
 }
 
-/** A fever calls for the bullseye card only when the mark is, or may be, a tick bite. */
+export function isPossibleTickBite(scans: Scan[], track: TickTrack | undefined): boolean {
+  return track !== undefined || scans.some(isTickResult);
+}
+
 export function needsBullseyeCard(
   reasons: ReasonCode[],
   scans: Scan[],
   track: TickTrack | undefined,
 ): boolean {
-  const isTickBite = track !== undefined || scans.some(isTickResult);
   return reasons.some(
-    (reason) => BULLSEYE_REASONS.includes(reason) || (isTickBite && reason === 'fever'),
+    (reason) =>
+      BULLSEYE_REASONS.includes(reason) || (reason === 'fever' && isPossibleTickBite(scans, track)),
   );
+}
+
+function getReportReasons(track: TickTrack): ReasonCode[] {
+  return getOpenReports(track).map((report) => REPORT_REASONS[report]);
 }

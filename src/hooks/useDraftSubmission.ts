@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { getDraftTriage, parseAnswers } from '@/domain/scanDraft';
-import { saveDraft } from '@/stores/actions/draft';
+import { saveDraft } from '@/stores/actions/saveDraft';
 import { draftStore } from '@/stores/draftStore';
 
 import { useAction } from './useAction';

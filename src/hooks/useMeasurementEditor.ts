@@ -34,6 +34,8 @@ export interface MeasurementEditor {
   reference: ReferenceChoice;
   updateReference: (changes: Partial<ReferenceChoice>) => void;
   outcome: MeasurementOutcome;
+  hasChanges: boolean;
+  clearHasChanges: () => void;
 }
 
 export function useMeasurementEditor({ measurement, imageSize }: Scan): MeasurementEditor {
@@ -41,6 +43,7 @@ export function useMeasurementEditor({ measurement, imageSize }: Scan): Measurem
   const [fittedCircles, setFittedCircles] = useState<Partial<MeasurementCircles>>(
     measurement ?? {},
   );
+  const [hasChanges, setHasChanges] = useState(false);
   const [activeCircle, selectCircle] = useState<CircleName>('referenceCircle');
   const [reference, setReference] = useState(() =>
     getInitialReference(coins, measurement?.referenceWidthMm),
@@ -54,14 +57,18 @@ export function useMeasurementEditor({ measurement, imageSize }: Scan): Measurem
     circles: { ...initialCircles, ...fittedCircles },
     activeCircle,
     selectCircle,
-    updateCircle: (name, update) =>
+    updateCircle(name, update) {
+      setHasChanges(true);
       setFittedCircles((circles) => ({
         ...circles,
         [name]: update(circles[name] ?? initialCircles[name]),
-      })),
+      }));
+    },
     coins,
     reference,
     updateReference: (changes) => setReference({ ...reference, ...changes }),
+    hasChanges,
+    clearHasChanges: () => setHasChanges(false),
     outcome: measureMark({ ...fittedCircles, referenceWidthMm }),
   };
 }

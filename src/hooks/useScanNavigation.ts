@@ -1,14 +1,16 @@
 import { useRouter } from 'expo-router';
 
-import { startEditDraft, startFollowUpDraft } from '@/stores/actions/draft';
+import { startEditDraft, startFollowUpDraft, startTrackDraft } from '@/stores/actions/draft';
 import { resetDraft } from '@/stores/draftStore';
 import type { Scan, ScanChain } from '@/types/scan';
+import type { TickTrack } from '@/types/tickTrack';
 
 import { useServices } from './useServices';
 
 interface ScanNavigation {
   startScan: () => void;
   startFollowUp: (chain: ScanChain) => void;
+  startTrackScan: (track: TickTrack) => void;
   editScan: (scan: Scan, step: 'capture' | 'questions', method: 'navigate' | 'replace') => void;
   /** Opens the result, or the retry state of a scan that has none. */
   openScan: (scan: Scan) => void;
@@ -30,6 +32,10 @@ export function useScanNavigation(): ScanNavigation {
     },
     startFollowUp(chain) {
       startFollowUpDraft(chain);
+      router.navigate('/scan/new/capture');
+    },
+    startTrackScan(track) {
+      startTrackDraft(track);
       router.navigate('/scan/new/capture');
     },
     editScan(scan, step, method) {

@@ -8,6 +8,7 @@ const EMPTY_DRAFT: ScanDraft = {
   photo: null,
   answers: EMPTY_ANSWERS,
   parentScanId: null,
+  trackId: null,
   savedScanId: null,
   hasUnsavedAnswers: false,
 };

@@ -27,6 +27,8 @@ export interface ContentArticle {
   darkSkinAppearance: string;
   /** Completes the heading "Call 911 right away for". */
   emergencySigns: string;
+  /** Steps that call for professional care. A green banner shows them too. */
+  urgentDos?: readonly string[];
   /** Result shows the first three items without the others. */
   dos: readonly string[];
   donts: readonly string[];

@@ -81,6 +81,8 @@ export const scanSchema = v.object({
   triageReasons: v.array(v.picklist(REASON_CODES)),
   /** The subset of `triageReasons` that the user marked as seen by a clinician. */
   reviewedReasons: v.array(v.picklist(REASON_CODES)),
+  /** When each reason that was reported after the scan was reported. */
+  reportTimes: v.optional(v.record(v.picklist(REASON_CODES), timestampSchema)),
   culprits: v.array(culpritSchema),
   /** Always the first scan of the chain, never another follow-up. */
   parentScanId: v.nullable(v.string()),

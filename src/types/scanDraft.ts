@@ -26,6 +26,8 @@ export interface ScanDraft {
   photo: PreparedPhoto | null;
   answers: DraftAnswers;
   parentScanId: string | null;
+  /** The tick track whose first scan this will be. */
+  trackId: string | null;
   /** The unsent scan that saving this draft replaces. */
   savedScanId: string | null;
   hasUnsavedAnswers: boolean;

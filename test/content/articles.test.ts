@@ -48,6 +48,6 @@ test('the tick article names no removal method', () => {
   expect(JSON.stringify(ARTICLES.tick)).not.toMatch(/tweezer|pull|freez|spray/i);
 });
 
-test('the spider article starts with funnel-web first aid', () => {
-  expect(ARTICLES.spider.dos[0]).toMatch(/Australia.*000.*Bandage/);
+test('the spider article gives funnel-web first aid as an urgent step', () => {
+  expect(ARTICLES.spider.urgentDos.join(' ')).toMatch(/Australia.*000.*Bandage/);
 });

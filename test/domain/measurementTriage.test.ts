@@ -18,8 +18,8 @@ function buildChain(firstWidthMm, ...followUps) {
   ];
 }
 
-function getLatestReasons(chain, hasTickTrack = false) {
-  return applyMeasurementRules(chain, hasTickTrack).at(-1).triageReasons;
+function getLatestReasons(chain, isTickBite = false) {
+  return applyMeasurementRules(chain, isTickBite).at(-1).triageReasons;
 }
 
 test.each([
@@ -46,13 +46,13 @@ test('a measurement counts its age from the first scan when a follow-up states f
 });
 
 test.each([
-  { widthMm: 50, hasTickTrack: true, expected: ['large_tick_mark'] },
-  { widthMm: 49, hasTickTrack: true, expected: [] },
-  { widthMm: 50, hasTickTrack: false, expected: [] },
+  { widthMm: 50, isTickBite: true, expected: ['large_tick_mark'] },
+  { widthMm: 49, isTickBite: true, expected: [] },
+  { widthMm: 50, isTickBite: false, expected: [] },
 ])(
-  'a measurement of $widthMm mm with hasTickTrack $hasTickTrack gives $expected',
-  ({ widthMm, hasTickTrack, expected }) => {
-    expect(getLatestReasons(buildChain(widthMm), hasTickTrack)).toEqual(expected);
+  'a measurement of $widthMm mm with isTickBite $isTickBite gives $expected',
+  ({ widthMm, isTickBite, expected }) => {
+    expect(getLatestReasons(buildChain(widthMm), isTickBite)).toEqual(expected);
   },
 );
 
@@ -86,8 +86,8 @@ test('the measurement chart spaces points by time and scales them from zero', ()
   ]);
 });
 
-test('the measurement chart omits labels that would overlap', () => {
-  const { points } = getSizeChartLayout(buildChain(10, [1, 20], [96, 40]), {
+test('the measurement chart labels the widest of two overlapping points', () => {
+  const { points } = getSizeChartLayout(buildChain(50, [1, 20], [96, 40]), {
     width: 300,
     height: 150,
   });

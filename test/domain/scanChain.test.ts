@@ -95,8 +95,8 @@ describe('status', () => {
     const followUp = buildFollowUp(feverScan, 24, { symptoms: ['expanding_ring'] });
 
     expect(getOpenWarnings([feverScan, followUp])).toEqual([
-      { reason: 'fever', scan: feverScan },
-      { reason: 'expanding_ring', scan: followUp },
+      { reason: 'fever', scan: feverScan, occurredAt: feverScan.createdAt },
+      { reason: 'expanding_ring', scan: followUp, occurredAt: followUp.createdAt },
     ]);
   });
 });
@@ -118,4 +118,11 @@ test('a follow-up carries the site, person, personal risks and hours, but no sym
     warningSigns: ['high_risk_person'],
     note: '',
   });
+});
+
+test('a follow-up counts its hours from the first scan, so rounding does not accumulate', () => {
+  const scan = buildScan({ hoursSinceNoticed: 45 });
+  const followUp = buildFollowUp(scan, 1.9, { hoursSinceNoticed: 46 });
+
+  expect(getFollowUpAnswers([scan, followUp], new Date(getTimestamp(3.8))).hoursText).toBe('48');
 });

@@ -4,9 +4,15 @@ import {
   getMilestones,
   getTrackPhase,
   isInPreventiveTreatmentWindow,
+  sortTracks,
   validateTrackDates,
 } from '@/domain/tickTrack';
-import { applyTickReport, getTrackTriage, needsBullseyeCard } from '@/domain/tickTriage';
+import {
+  addTickReport,
+  getTrackTriage,
+  needsBullseyeCard,
+  removeTickReport,
+} from '@/domain/tickTriage';
 
 import { buildScan, buildTickResult, buildTickTrack, NOW } from '../support/factories';
 
@@ -73,7 +79,7 @@ describe('reports', () => {
     const track = buildTickTrack({ [report]: true });
 
     expect(getTrackTriage(track, []).level).toBe('see_doctor_soon');
-    expect(applyTickReport(buildScan(), report, true).triage).toBe('see_doctor_soon');
+    expect(addTickReport(buildScan(), report, NOW).triage).toBe('see_doctor_soon');
   });
 
   test('a report never lowers an emergency', () => {
@@ -81,13 +87,13 @@ describe('reports', () => {
     const track = buildTickTrack({ rashRingReported: true });
 
     expect(getTrackTriage(track, [scan]).level).toBe('emergency');
-    expect(applyTickReport(scan, 'rashRingReported', true).triage).toBe('emergency');
+    expect(addTickReport(scan, 'rashRingReported', NOW).triage).toBe('emergency');
   });
 
   test('withdrawing a report keeps the same symptom from the scan itself', () => {
-    const scan = applyTickReport(buildScan({ symptoms: ['fever'] }), 'feverReported', true);
+    const scan = addTickReport(buildScan({ symptoms: ['fever'] }), 'feverReported', NOW);
 
-    expect(applyTickReport(scan, 'feverReported', false).triageReasons).toEqual(['fever']);
+    expect(removeTickReport(scan, 'feverReported').triageReasons).toEqual(['fever']);
   });
 
   test.each([
@@ -99,4 +105,10 @@ describe('reports', () => {
 
     expect(needsBullseyeCard([reason], [scan], undefined)).toBe(expected);
   });
+});
+
+test('a track with a report sorts before a newer one', () => {
+  const feverTrack = buildTickTrack({ biteDate: '2027-06-01', feverReported: true });
+
+  expect(sortTracks([buildTickTrack(), feverTrack])[0]).toBe(feverTrack);
 });

@@ -51,3 +51,26 @@ test('a purchase after the free scan leads to the waiting scan’s result', asyn
   await expect(app.getText('Your result')).toBeVisible();
   await expect(app.getControl('heading', 'See a doctor today')).toBeVisible();
 });
+
+test('a second tap where Submit was does not cancel the upload', async ({ app, page }) => {
+  await app.stubUpload();
+  await app.answerQuestions();
+  await app.pressButtons('Submit');
+  await app.waitForText('closer look');
+
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(app.getControl('button', 'Cancel')).toBeVisible();
+});
+
+test('a tap on the body map selects that site', async ({ app }) => {
+  await app.openQuestions();
+
+  await app
+    .getText(/^front$/)
+    .locator('..')
+    .click({ position: { x: 110, y: 142 } });
+
+  await expect(app.getControl('radio', 'Hand')).toBeChecked();
+});

@@ -122,7 +122,7 @@ describe('Scan detail', () => {
     await renderApp({ scans: [feverScan, followUp], url: `/scan/${followUp.id}/result` });
 
     await expectBanner('See a doctor today', LIGHT_COLORS.seeDoctorSoonSolid);
-    await expectText('For the scan of 11 Jun');
+    await expectText('From the scan of 11 Jun');
   });
 
   test('a follow-up by a free user with no scans left opens the Paywall', async () => {

@@ -67,8 +67,14 @@ test('a region without listed coins asks for the measurement object’s width', 
   expect(screen.getByLabelText('Width of the object')).toBeOnTheScreen();
 });
 
-test('a measurement of 5 cm on a tick track turns amber and shows the bullseye card', async () => {
-  await openMeasure({ tracks: [buildTickTrack({ scanId: scan.id })] });
+test.each([
+  [
+    'a tick track',
+    { scans: [buildScan({ id: scan.id })], tracks: [buildTickTrack({ scanId: scan.id })] },
+  ],
+  ['a tick result', {}],
+])('a measurement of 5 cm on %s turns amber and shows the bullseye card', async (_, storedData) => {
+  await openMeasure(storedData);
   await fitCircles();
   await enterWidth('34');
 

@@ -1,12 +1,14 @@
 import { act } from '@testing-library/react-native';
 
 import { entitlementStore } from '@/stores/entitlementStore';
+import { scanStore } from '@/stores/scanStore';
 
 import { buildEntitlement, buildSubscription, getTimestamp } from '../support/factories';
 import { advanceTime, renderApp, returnToForeground } from '../support/renderApp';
 import { getOnlyScan, server, services } from '../support/testEnvironment';
 import {
   expectText,
+  fillField,
   findControl,
   pressButtons,
   selectRadio,
@@ -159,4 +161,16 @@ describe('with a cached subscription', () => {
 
     await expectText(expectedText);
   });
+});
+
+test('after Close, a new photo of another person does not replace the saved scan', async () => {
+  await reachPaywall();
+  await pressButtons('Close', 'Retake', 'Take photo');
+  await selectRadio('Add a person');
+  await fillField('Name', 'Sam');
+
+  await pressButtons('Submit');
+
+  await expectText('You’ve used your free scan');
+  expect(scanStore.getItems().map(({ personLabel }) => personLabel)).toEqual([null, 'Sam']);
 });

@@ -78,3 +78,14 @@ test('Delete returns to Home and does not refund the free scan', async () => {
   await expectText('No scans yet – photograph a bite to start');
   await expectText('0 free scans');
 });
+
+test.each([
+  ['spider', /Call a doctor or poison center now/],
+  ['tick', /whether you need preventive treatment/],
+])('a green %s result names the cases that still need care', async (culpritCode, expectedText) => {
+  const culprits = buildCulprits({ [culpritCode]: 0.8 });
+
+  await renderResult(buildScan({}, buildScanResult({ culprits })));
+
+  await expectText(expectedText);
+});

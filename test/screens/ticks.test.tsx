@@ -16,6 +16,7 @@ import {
   fillField,
   findControl,
   pressButtons,
+  selectRadio,
   toggleCheckbox,
 } from '../support/userActions';
 
@@ -163,4 +164,41 @@ test('a fever that returns after a clinician’s review can be reported again', 
 
   await expectText('See a doctor today');
   expect(getOnlyScan().reviewedReasons).toEqual([]);
+});
+
+test('a report shows on the scan with the date on which it was made', async () => {
+  await renderTrack();
+  await returnToForeground('2027-06-23T08:00:00');
+
+  await toggleCheckbox('Fever');
+  await pressButtons('Photos');
+
+  await expectText('Reported 23 Jun');
+});
+
+describe('with a fever on a track that has no photo', () => {
+  const feverTrack = buildTickTrack({ bodySite: 'leg', feverReported: true });
+
+  test('a photo added to the track keeps the warning', async () => {
+    await renderApp({ tracks: [feverTrack], url: '/ticks' });
+
+    await pressButtons('Add photo', 'Take photo');
+    await selectRadio('6 hours');
+    await pressButtons('Submit');
+
+    await expectText('Your result');
+    expect(getOnlyScan().triageReasons).toEqual(['tick_fever_reported']);
+  });
+
+  test('a green result for the same person names the warning', async () => {
+    await renderApp({ scans: [scan], tracks: [feverTrack], url: `/scan/${scan.id}/result` });
+
+    await expectText('A tick warning is still open');
+  });
+
+  test('Home keeps the warning after the track has ended', async () => {
+    await renderApp({ tracks: [{ ...feverTrack, endDate: '2027-06-14' }] });
+
+    await expectText('See a doctor today');
+  });
 });

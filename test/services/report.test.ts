@@ -21,7 +21,7 @@ test.each([
   ['the answers', 'Itch, Fever'],
   ['the triage', 'See a doctor today'],
   ['the reason', 'Fever after a bite needs a same-day check'],
-  ['the ranking', 'Flea 62%, Bedbug 19%'],
+  ['the ranking', '<li>Flea 62%</li><li>Bedbug 19%</li>'],
   ['the model version', 'test-model'],
   ['the size', 'about 4.5 cm (1.8 in)'],
   ['the reminder', 'Educational only – see a doctor to confirm'],

@@ -52,6 +52,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, textAlign: 'left' },
+  text: { maxWidth: '100%', flexShrink: 1, textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

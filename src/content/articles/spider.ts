@@ -3,7 +3,7 @@ import type { ContentArticle } from '@/types/content';
 import { AVRU, CDC, MEDLINE_PLUS, NHS } from './healthAuthorities';
 import { ANAPHYLAXIS_SIGNS, DARK_SKIN_BUMPS, DO, DONT, WATCH_FOR } from './sharedAdvice';
 
-// Funnel-web first aid is the first item in every region, because the region setting can differ
+// Funnel-web first aid is shown in every region, because the region setting can differ
 // from the user's location.
 export const SPIDER_ARTICLE: ContentArticle = {
   code: 'spider',
@@ -15,12 +15,11 @@ export const SPIDER_ARTICLE: ContentArticle = {
     'One red, sore, swollen mark, much like a bee sting. A dangerous bite can look small at first. If no one saw a spider, it may be a skin infection instead.',
   darkSkinAppearance: DARK_SKIN_BUMPS,
   emergencySigns: `${ANAPHYLAXIS_SIGNS} Also severe pain, cramps, twitching, heavy sweating, vomiting, skin turning purple or black, or any bite from a big black spider in Australia.`,
-  dos: [
-    '**Big black spider in Australia? Call 000.** Bandage the whole limb firmly, splint it and keep still.',
-    'For any other spider, **wash** with soap and water, then **cool it** through a cloth for 20 minutes.',
+  urgentDos: [
     '**Call a doctor or poison center now** for a young child, or if it could be a widow, redback or recluse spider.',
-    DO.traceEdge,
+    '**In Australia, call 000 after any big black spider.** Bandage the whole limb firmly, splint it and keep still.',
   ],
+  dos: [DO.wash, DO.cool, DO.traceEdge],
   donts: [
     'Don’t try to get the venom out.',
     'Don’t put a pressure bandage on a redback or widow bite.',

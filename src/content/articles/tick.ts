@@ -15,8 +15,10 @@ export const TICK_ARTICLE: ContentArticle = {
   darkSkinAppearance:
     'A Lyme rash is easier to miss on dark skin and can look like a bruise. Check in good light and feel for warmth.',
   emergencySigns: `${ANAPHYLAXIS_SIGNS} Also weakness that starts in the legs, or a fever with a stiff neck, confusion or a widespread rash.`,
-  dos: [
+  urgentDos: [
     'If the tick came off in the last three days, **ask a clinician today** whether you need preventive treatment.',
+  ],
+  dos: [
     '**Look for more ticks**, including on the scalp, armpits and groin and behind the ears.',
     'Note the date and **watch for a rash or fever for 30 days**.',
     'Once the tick is off, **wash the bite and your hands** with soap and water.',

@@ -2,7 +2,7 @@ import Mustache from 'mustache';
 
 import { BODY_SITE_LABELS, WARNING_SIGN_LABELS } from '@/content/answerLabels';
 import { ARTICLES } from '@/content/articles';
-import { formatDateTime, formatDayAndMonth, formatFullDate } from '@/content/dateText';
+import { formatDateTime, formatDayAndMonth, formatFullDate, formatHours } from '@/content/dateText';
 import { SIZE_CHART_CAPTION } from '@/content/measurementText';
 import {
   formatCentimeters,
@@ -10,6 +10,7 @@ import {
   formatConfidence,
   formatMarkWidth,
   formatSymptoms,
+  formatWarningDate,
 } from '@/content/scanText';
 import { removeEmphasis } from '@/content/text';
 import { formatTrackDates } from '@/content/trackText';
@@ -22,13 +23,19 @@ import {
 } from '@/content/triageText';
 import { getNoticedAt } from '@/domain/hours';
 import { isUnclear } from '@/domain/ranking';
-import { getChainStatus, getOpenWarnings, getRecordedStatus } from '@/domain/scanChain';
+import {
+  getChainStatus,
+  getLatestScan,
+  getOpenWarnings,
+  getRecordedStatus,
+} from '@/domain/scanChain';
 import { getSizeChartLayout, hasSizeChart } from '@/domain/sizeChart';
 import type { Scan, ScanChain } from '@/types/scan';
 import type { Settings } from '@/types/settings';
 import type { TickTrack } from '@/types/tickTrack';
+import type { ReasonCode } from '@/types/triage';
 
-import { REPORT_TEMPLATE } from './reportTemplate';
+import { REPORT_PARTIALS, REPORT_TEMPLATE } from './reportTemplate';
 
 const CHART_SIZE = { width: 660, height: 120 };
 
@@ -46,27 +53,38 @@ export function renderReport(
 ): string {
   const [firstScan] = chain;
   const status = getChainStatus(chain);
-  return Mustache.render(REPORT_TEMPLATE, {
-    reminder: DOCTOR_REMINDER,
-    exportedAt: formatDateTime(now.toISOString()),
-    person: firstScan.personLabel ?? 'Self',
-    bodySite: BODY_SITE_LABELS[firstScan.bodySite],
-    noticedDate: formatFullDate(getNoticedAt(firstScan).toISOString()),
-    tickDates: track && formatTrackDates(track, now),
-    status,
-    statusTitle: STATUS_TEXT[status].title,
-    warnings: getOpenWarnings(chain).map(({ reason, scan }) => ({
-      text: removeEmphasis(REASON_TEXT[reason]),
-      date: formatDayAndMonth(scan.createdAt),
-    })),
-    advice: removeEmphasis(getStatusAdvice(status, settings.emergencyNumber).join(' ')),
-    chart: hasSizeChart(chain) && createChartView(chain),
-    entries: chain.map((scan) => ({
-      ...createEntryView(scan, settings.region),
-      position: formatChainPosition(chain, scan),
-      photoBase64: photosByScanId.get(scan.id),
-    })),
-  });
+  const warnings = getOpenWarnings(chain);
+  // A long report repeats these photos on its first page.
+  const keyScans = [firstScan, warnings[0]?.scan, getLatestScan(chain)];
+  const entries = chain.map((scan) => ({
+    ...createEntryView(scan, settings.region),
+    scan,
+    position: formatChainPosition(chain, scan),
+    photoBase64: photosByScanId.get(scan.id),
+  }));
+
+  return Mustache.render(
+    REPORT_TEMPLATE,
+    {
+      reminder: DOCTOR_REMINDER,
+      exportedAt: formatDateTime(now.toISOString()),
+      person: firstScan.personLabel ?? 'Self',
+      bodySite: BODY_SITE_LABELS[firstScan.bodySite],
+      noticedDate: formatFullDate(getNoticedAt(firstScan).toISOString()),
+      tickDates: track && formatTrackDates(track, now),
+      status,
+      statusTitle: STATUS_TEXT[status].title,
+      warnings: warnings.map((warning) => ({
+        text: removeEmphasis(REASON_TEXT[warning.reason]),
+        date: formatWarningDate(warning, now),
+      })),
+      advice: removeEmphasis(getStatusAdvice(status, settings.emergencyNumber).join(' ')),
+      chart: hasSizeChart(chain) && createChartView(chain),
+      keyEntries: chain.length > 2 && entries.filter(({ scan }) => keyScans.includes(scan)),
+      entries,
+    },
+    REPORT_PARTIALS,
+  );
 }
 
 function createEntryView(scan: Scan, regionCode: string): object {
@@ -75,23 +93,27 @@ function createEntryView(scan: Scan, regionCode: string): object {
     status,
     statusTitle: STATUS_TEXT[status].title,
     isReviewed: scan.reviewedReasons.length > 0,
-    reasons: scan.triageReasons.map((reason) => removeEmphasis(REASON_TEXT[reason])).join(' '),
+    reasons: scan.triageReasons.map((reason) => formatReason(scan, reason)).join(' '),
     takenAt: formatDateTime(scan.createdAt),
     bodySite: BODY_SITE_LABELS[scan.bodySite],
-    hours: scan.hoursSinceNoticed,
+    age: formatHours(scan.hoursSinceNoticed),
     symptoms: formatSymptoms(scan.symptoms),
     warningSigns: scan.warningSigns.map((sign) => WARNING_SIGN_LABELS[sign]).join('; '),
     size: scan.measurement && formatMarkWidth(scan.measurement.markWidthMm, regionCode),
     note: scan.note,
     unclearMessage: scan.status === 'done' && isUnclear(scan.culprits) && UNCLEAR_MESSAGE,
-    causes: scan.culprits
-      .map(
-        ({ culpritCode, confidence }) =>
-          `${ARTICLES[culpritCode].title} ${formatConfidence(confidence)}`,
-      )
-      .join(', '),
+    causes: scan.culprits.map(
+      ({ culpritCode, confidence }) =>
+        `${ARTICLES[culpritCode].title} ${formatConfidence(confidence)}`,
+    ),
     modelVersion: scan.modelVersion,
   };
+}
+
+function formatReason(scan: Scan, reason: ReasonCode): string {
+  const text = removeEmphasis(REASON_TEXT[reason]);
+  const reportTime = scan.reportTimes?.[reason];
+  return reportTime ? `Reported ${formatDayAndMonth(reportTime)}: ${text}` : text;
 }
 
 function createChartView(chain: ScanChain): object {

@@ -1,7 +1,7 @@
 import { LIGHT_COLORS as colors } from '@/constants/colors';
 
 export const REPORT_STYLES = `
-@page { margin: 14mm; }
+@page { margin: 14mm; @bottom-center { content: counter(page) ' of ' counter(pages); font: 9pt sans-serif; } }
 * { margin: 0; box-sizing: border-box; }
 body {
   font: 10pt/1.4 -apple-system, Roboto, sans-serif;
@@ -34,14 +34,18 @@ svg .area { fill: ${colors.tealTint}; }
 svg .line { fill: none; stroke: ${colors.teal}; stroke-width: 2; }
 svg text { fill: currentColor; font-size: 12px; font-weight: 700; text-anchor: middle; }
 
+.key-photos { display: flex; gap: 4mm; break-inside: avoid; }
+figure { flex: 1; padding-bottom: 3mm; font-size: 9pt; text-align: center; }
+img { max-width: 100%; max-height: 54mm; border-radius: 2mm; vertical-align: top; }
+
 article { display: flex; gap: 5mm; }
 .photo { flex: none; width: 54mm; text-align: center; }
-.photo img { max-width: 100%; max-height: 54mm; border-radius: 2mm; vertical-align: top; }
 article:only-of-type .photo { width: 84mm; }
 article:only-of-type .photo img { max-height: 112mm; }
 .details { flex: 1; }
 table { width: 100%; margin-bottom: 1mm; border-collapse: collapse; }
 th, td { padding: 0.4mm 0; text-align: start; vertical-align: baseline; }
 th { width: 24mm; }
+ol { display: flex; flex-wrap: wrap; column-gap: 3mm; padding: 0; list-style-position: inside; }
 .note { white-space: pre-wrap; }
 `;

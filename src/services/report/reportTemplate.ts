@@ -30,6 +30,15 @@ export const REPORT_TEMPLATE = `<!doctype html>
   </section>
   <p class="reminder">{{reminder}}</p>
 
+  <div class="key-photos">
+    {{#keyEntries}}
+    <figure>
+      {{> photo}}
+      <figcaption><b>{{position}}</b> · {{takenAt}}<br>{{symptoms}}{{#size}} · {{size}}{{/size}}</figcaption>
+    </figure>
+    {{/keyEntries}}
+  </div>
+
   {{#chart}}
   <section class="chart">
     <h3>Size over time</h3>
@@ -50,24 +59,22 @@ export const REPORT_TEMPLATE = `<!doctype html>
 
   {{#entries}}
   <article>
-    <div class="photo">
-      {{#photoBase64}}<img alt="Photo of the mark" src="data:image/jpeg;base64,{{{photoBase64}}}">{{/photoBase64}}
-      {{^photoBase64}}<p class="faint">Photo unavailable</p>{{/photoBase64}}
-    </div>
+    <div class="photo">{{> photo}}</div>
     <div class="details">
-      <h3>{{position}} · {{takenAt}}</h3>
+      <h3>{{position}} · {{takenAt}} · <bdi>{{person}}</bdi></h3>
       <p><span class="pill {{status}}">{{statusTitle}}</span>
         {{#isReviewed}}<span class="pill reviewed">Marked as seen by a clinician</span>{{/isReviewed}}</p>
       <table>
         {{#reasons}}<tr><th>Why</th><td>{{reasons}}</td></tr>{{/reasons}}
-        <tr><th>Mark</th><td>{{bodySite}}, noticed {{hours}} h earlier{{#size}}, {{size}} across{{/size}}</td></tr>
+        <tr><th>Mark</th><td>{{bodySite}}, noticed {{age}} earlier{{#size}}, {{size}} across{{/size}}</td></tr>
         <tr><th>Symptoms</th><td>{{symptoms}}</td></tr>
         {{#warningSigns}}<tr><th>Other signs</th><td>{{warningSigns}}</td></tr>{{/warningSigns}}
         {{#note}}<tr><th>Note</th><td class="note" dir="auto">{{note}}</td></tr>{{/note}}
         {{#modelVersion}}
         <tr><th>App’s ranking</th><td>
           {{#unclearMessage}}<b>{{unclearMessage}}.</b>{{/unclearMessage}}
-          {{causes}} <span class="faint">Model {{modelVersion}}</span>
+          <ol>{{#causes}}<li>{{.}}</li>{{/causes}}</ol>
+          <span class="faint">Model {{modelVersion}}</span>
         </td></tr>
         {{/modelVersion}}
       </table>
@@ -82,3 +89,9 @@ export const REPORT_TEMPLATE = `<!doctype html>
   </footer>
 </body>
 </html>`;
+
+export const REPORT_PARTIALS = {
+  photo: `
+    {{#photoBase64}}<img alt="Photo of the mark" src="data:image/jpeg;base64,{{{photoBase64}}}">{{/photoBase64}}
+    {{^photoBase64}}<p class="faint">Photo unavailable</p>{{/photoBase64}}`,
+};

@@ -1,18 +1,17 @@
-import { randomUUID } from 'expo-crypto';
-
 import { getChainId } from '@/domain/scanChain';
-import { getCurrentAnswers, getFollowUpAnswers } from '@/domain/scanDraft';
-import { createPendingScan } from '@/domain/scanTransitions';
+import { EMPTY_ANSWERS, getCurrentAnswers, getFollowUpAnswers } from '@/domain/scanDraft';
 import { preparePhoto } from '@/services/preparePhoto';
-import type { Scan, ScanAnswers, ScanChain } from '@/types/scan';
+import type { Scan, ScanChain } from '@/types/scan';
 import type { PreparedPhoto } from '@/types/scanDraft';
 import type { FileStorage, Services } from '@/types/services';
+import type { TickTrack } from '@/types/tickTrack';
 
 import { draftStore, resetDraft } from '../draftStore';
-import { scanStore } from '../scanStore';
-import { deleteScan } from './deleteScan';
-import { reapplyMeasurementRules } from './measurements';
-import { registerPerson } from './persons';
+import { findChainTrack } from '../tickTrackStore';
+
+export function startTrackDraft({ id, personLabel, bodySite }: TickTrack): void {
+  resetDraft({ answers: { ...EMPTY_ANSWERS, personLabel, bodySite }, trackId: id });
+}
 
 export function startFollowUpDraft(chain: ScanChain): void {
   resetDraft({
@@ -33,6 +32,7 @@ export function startEditDraft(fileStorage: FileStorage, scan: Scan): void {
     photo: fileStorage.hasPhoto(scan.imageLocalUri) ? photo : null,
     answers: getCurrentAnswers(scan, new Date()),
     parentScanId: scan.parentScanId,
+    trackId: findChainTrack(scan.id)?.id ?? null,
     savedScanId: scan.id,
   });
 }
@@ -54,49 +54,4 @@ export async function setDraftPhoto(
   } finally {
     await services.fileStorage.deleteTemporaryFiles(draftStore.getState().photo?.uri);
   }
-}
-
-/**
- * Stores the draft as a `pending` scan and returns its id. The id is always new, because the
- * server answers a known id with its earlier result. The scan that the draft replaces is deleted.
- */
-export async function saveDraft(
-  services: Services,
-  photo: PreparedPhoto,
-  answers: ScanAnswers,
-): Promise<string> {
-  const { fileStorage } = services;
-  const { parentScanId, savedScanId } = draftStore.getState();
-  const replacedScan = savedScanId ? scanStore.getItem(savedScanId) : undefined;
-  const isSamePhoto = replacedScan?.createdAt === photo.createdAt;
-
-  const id = randomUUID();
-  const scan = createPendingScan(
-    {
-      ...answers,
-      id,
-      personLabel: await registerPerson(answers.personLabel),
-      createdAt: photo.createdAt,
-      imageLocalUri: await fileStorage.savePhoto(photo.uri, id),
-      imageSize: photo.size,
-      parentScanId,
-      measurement: isSamePhoto ? replacedScan.measurement : undefined,
-    },
-    new Date(),
-  );
-  try {
-    await scanStore.saveItems([scan]);
-  } catch (error) {
-    await fileStorage.deletePhoto(scan.imageLocalUri);
-    throw error;
-  }
-
-  draftStore.setState({
-    photo: { ...photo, uri: fileStorage.getPhotoUri(scan.imageLocalUri) },
-    savedScanId: id,
-    hasUnsavedAnswers: false,
-  });
-  if (replacedScan) await deleteScan(services, replacedScan.id);
-  if (scan.measurement) await reapplyMeasurementRules(getChainId(scan));
-  return id;
 }

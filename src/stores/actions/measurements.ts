@@ -1,5 +1,6 @@
 import { applyMeasurementRules } from '@/domain/measurementTriage';
 import { getChainId } from '@/domain/scanChain';
+import { isPossibleTickBite } from '@/domain/tickTriage';
 import type { Measurement, Scan } from '@/types/scan';
 
 import { getChainScans, scanStore } from '../scanStore';
@@ -19,6 +20,6 @@ export function reapplyMeasurementRules(chainId: string): Promise<void> {
 }
 
 function saveWithMeasurementRules(chainId: string, scans: Scan[]): Promise<void> {
-  const hasTickTrack = findChainTrack(chainId) !== undefined;
-  return scanStore.saveItems(applyMeasurementRules(scans, hasTickTrack));
+  const isTickBite = isPossibleTickBite(scans, findChainTrack(chainId));
+  return scanStore.saveItems(applyMeasurementRules(scans, isTickBite));
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
 import { getCalendarDate } from '@/domain/calendarDate';
-import { addCheckIn, applyTrackDetails, createTickTrack } from '@/domain/tickTrack';
-import { applyTickReport } from '@/domain/tickTriage';
+import { addCheckIn, applyTrackDetails, createTickTrack, getOpenReports } from '@/domain/tickTrack';
+import { addTickReport, removeTickReport } from '@/domain/tickTriage';
 import type { TickReport, TickTrack, TickTrackDetails } from '@/types/tickTrack';
 
 import { updateScan } from '../scanStore';
@@ -22,6 +22,14 @@ export async function startTrack(
   return track.id;
 }
 
+/** Makes `scanId` the track's first scan, and copies the track's open reports to it. */
+export async function linkTrackScan(track: TickTrack, scanId: string): Promise<void> {
+  for (const report of getOpenReports(track)) {
+    await updateScan(scanId, (scan) => addTickReport(scan, report, new Date()));
+  }
+  await tickTrackStore.saveItems([{ ...track, scanId }]);
+}
+
 export async function editTrack(track: TickTrack, details: TickTrackDetails): Promise<void> {
   const personLabel = await registerPerson(details.personLabel);
   await tickTrackStore.saveItems([applyTrackDetails(track, { ...details, personLabel })]);
@@ -38,8 +46,11 @@ export async function setTrackReport(
 ): Promise<void> {
   const updatedTrack = { ...addCheckIn(track, new Date()), [report]: isReported };
   // The scan is written first, so that a failed write cannot leave it below the track's level.
-  if (track.scanId)
-    await updateScan(track.scanId, (scan) => applyTickReport(scan, report, isReported));
+  if (track.scanId) {
+    await updateScan(track.scanId, (scan) =>
+      isReported ? addTickReport(scan, report, new Date()) : removeTickReport(scan, report),
+    );
+  }
   await tickTrackStore.saveItems([updatedTrack]);
 }
 

@@ -40,6 +40,21 @@ export const historyScenarios: Scenarios = {
     await inspectState('measure-error', 'enter a width from');
   },
 
+  async storage(app, inspectState) {
+    await app.completeOnboarding();
+    await app.runDevCommand('Load sample scans');
+    await app.page.addInitScript(() => indexedDB.deleteDatabase('weltwise-dev'));
+    await app.page.goto('/history');
+    await inspectState('missing-photos', 'Likely mosquito');
+    await app.page.addInitScript(() => {
+      Storage.prototype.key = () => {
+        throw new Error('Simulated storage failure');
+      };
+    });
+    await app.page.reload();
+    await inspectState('error', 'Something went wrong.');
+  },
+
   async unclear(app, inspectState) {
     await app.completeOnboarding();
     await app.runDevCommand('Load sample scans');

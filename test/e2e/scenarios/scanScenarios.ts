@@ -56,7 +56,7 @@ export const scanScenarios: Scenarios = {
     await app.toggleCheckbox('Fever');
     await inspectState('fever', 'See a doctor today');
     await app.pressButtons('Back', 'Close');
-    await inspectState('discard', 'Discard your answers?');
+    await inspectState('discard', 'Discard your changes?');
     await app.pressButtons('Discard');
     await app.waitForText('No scans yet');
   },

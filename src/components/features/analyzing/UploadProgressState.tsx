@@ -1,3 +1,5 @@
+import Lock from 'lucide-react-native/icons/lock';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,9 +7,11 @@ import { Mascot } from '@/components/illustrations/Mascot';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Badge, Frame } from '@/components/ui/Frame';
+import { IconButton } from '@/components/ui/IconButton';
+import { Footnote } from '@/components/ui/IconText';
+import { Column, Row } from '@/components/ui/Layout';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Screen } from '@/components/ui/Screen';
-import { TextButton } from '@/components/ui/TextButton';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { UploadStage } from '@/stores/uploadStore';
 import type { Scan } from '@/types/scan';
@@ -54,16 +58,24 @@ export function UploadProgressState({ scan, stage }: UploadProgressStateProps): 
     </Badge>
   );
 
-  const footer = (
+  // No control is at the bottom, where the second tap of a double tap on Submit would land.
+  const header = (
     <>
+      <Row>
+        <Column isFlexible>
+          <EmergencyLink reasons={scan.triageReasons} />
+        </Column>
+        <IconButton icon={X} label="Cancel" surface="screen" onPress={goBack} />
+      </Row>
       <WarningNotice reasons={scan.triageReasons} />
-      {scan.triage !== 'emergency' && <EmergencyLink />}
-      <TextButton label="Cancel" color="textSecondary" onPress={goBack} />
     </>
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen
+      header={header}
+      footer={<Footnote icon={Lock}>Our server deletes the photo within 24 hours.</Footnote>}
+    >
       <EmptyState
         title="Taking a **closer look**"
         message="This can take up to 30 seconds."

@@ -1,43 +1,25 @@
-import { Stack, usePreventRemove, useRouter } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { Stack, useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { useDraftLifetime } from '@/hooks/useDraftLifetime';
 import { draftStore } from '@/stores/draftStore';
 
-/** Holds Capture and Questions, and asks before unsaved answers are discarded. */
+/** Holds Capture and Questions, which share one draft. */
 export function NewScanLayout(): ReactElement {
   const router = useRouter();
   const hasUnsavedAnswers = useStore(draftStore, (draft) => draft.hasUnsavedAnswers);
-  const [blockedExit, setBlockedExit] = useState<{ repeat: () => void } | null>(null);
-  usePreventRemove(hasUnsavedAnswers, setBlockedExit);
   useDraftLifetime();
-
-  function discardDraft(): void {
-    draftStore.setState({ hasUnsavedAnswers: false });
-    setBlockedExit(null);
-    blockedExit?.repeat();
-  }
-
-  function resumeEditing(): void {
-    setBlockedExit(null);
-    router.navigate('/scan/new/questions');
-  }
 
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
-      {blockedExit && (
-        <ConfirmSheet
-          title="Discard your answers?"
-          message="What you entered hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={discardDraft}
-          onCancel={resumeEditing}
-        />
-      )}
+      <DiscardGuard
+        hasChanges={hasUnsavedAnswers}
+        onDiscard={() => draftStore.setState({ hasUnsavedAnswers: false })}
+        onKeepEditing={() => router.navigate('/scan/new/questions')}
+      />
     </>
   );
 }

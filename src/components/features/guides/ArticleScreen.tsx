@@ -40,7 +40,7 @@ export function ArticleScreen(): ReactElement {
       {culpritCode === 'tick' && <TickRemovalSection />}
       <Section number={1} label="Do">
         <Card>
-          <BulletList icon={Check} items={article.dos} />
+          <BulletList icon={Check} items={[...(article.urgentDos ?? []), ...article.dos]} />
         </Card>
       </Section>
       <Section number={2} label="Don’t">

@@ -6,7 +6,7 @@ import { Frame } from '@/components/ui/Frame';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { SIZES } from '@/constants/layout';
-import { isTrackActive } from '@/domain/tickTrack';
+import { needsAttention } from '@/domain/tickTrack';
 import { useScanChains } from '@/hooks/useScans';
 import { useTickTracks } from '@/hooks/useTickTracks';
 
@@ -20,7 +20,7 @@ const RECENT_SCAN_COUNT = 3;
 
 export function HomeScreen(): ReactElement {
   const chains = useScanChains();
-  const activeTracks = useTickTracks().filter(isTrackActive);
+  const tracks = useTickTracks().filter(needsAttention);
   const appIcon = (
     <Frame size={SIZES.touchTarget}>
       <AppIcon size={SIZES.touchTarget} />
@@ -39,7 +39,7 @@ export function HomeScreen(): ReactElement {
     >
       <FadeIn>
         <ScanCard hasScans={chains.length > 0} />
-        {activeTracks.map((track) => (
+        {tracks.map((track) => (
           <TrackCard key={track.id} track={track} />
         ))}
       </FadeIn>

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldError } from '@/components/ui/FieldError';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
@@ -33,8 +34,11 @@ export function MeasureScreen({ scan }: ScanInChain): ReactElement {
   const width = measurement && formatMarkWidth(measurement.markWidthMm, region);
   useAnnouncement(width);
 
-  const saveAndClose = (value?: Measurement): Promise<void> =>
-    saveMeasurement(scan, value).then(goBack);
+  async function saveAndClose(value?: Measurement): Promise<void> {
+    editor.clearHasChanges();
+    await saveMeasurement(scan, value);
+    goBack();
+  }
   const save = useAction(saveAndClose);
 
   const removeButton = scan.measurement && (
@@ -78,6 +82,7 @@ export function MeasureScreen({ scan }: ScanInChain): ReactElement {
       <MeasureCanvas scan={scan} editor={editor} />
       <CircleControls imageSize={scan.imageSize} editor={editor} />
       <ReferencePicker editor={editor} />
+      <DiscardGuard hasChanges={editor.hasChanges} onDiscard={editor.clearHasChanges} />
     </Screen>
   );
 }

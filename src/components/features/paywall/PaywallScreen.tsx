@@ -8,7 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Footnote } from '@/components/ui/IconText';
 import { Column, Row } from '@/components/ui/Layout';
+import { RichText } from '@/components/ui/RichText';
 import { Screen } from '@/components/ui/Screen';
+import { REASON_TEXT } from '@/content/triageText';
 import { getOpenReasons } from '@/domain/scanChain';
 import { useScanAccess } from '@/hooks/useEntitlement';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -20,7 +22,6 @@ import type { PlanId } from '@/types/entitlement';
 import { PaywallBenefits } from './PaywallBenefits';
 import { PaywallFooter } from './PaywallFooter';
 import { PlanOptions } from './PlanOptions';
-import { WarningBanner } from '../triage/TriageBanner';
 import { WarningNotice } from '../triage/WarningNotice';
 
 export function PaywallScreen(): ReactElement {
@@ -64,7 +65,9 @@ export function PaywallScreen(): ReactElement {
   }
   return (
     <Screen header={header} footer={<PaywallFooter paywall={paywall} plan={selectedPlan} />}>
-      <WarningBanner reasons={reasons} />
+      {reasons.map((reason) => (
+        <RichText key={reason}>{REASON_TEXT[reason]}</RichText>
+      ))}
       <PaywallBenefits hasMascot={reasons.length === 0} />
       <PlanOptions paywall={paywall} selectedPlan={selectedPlan} onSelect={setSelectedPlanId} />
       <Footnote icon={ShieldCheck}>Emergency help and guides are always free.</Footnote>

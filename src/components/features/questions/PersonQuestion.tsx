@@ -12,20 +12,20 @@ import { PersonPicker } from './PersonPicker';
 
 interface PersonQuestionProps {
   answers: DraftAnswers;
-  /** A follow-up always belongs to the person of its first scan. */
-  isFollowUp: boolean;
+  /** True for a follow-up and for a tick track's photo. */
+  isPersonFixed: boolean;
 }
 
-export function PersonQuestion({ answers, isFollowUp }: PersonQuestionProps): ReactElement {
+export function PersonQuestion({ answers, isPersonFixed }: PersonQuestionProps): ReactElement {
   return (
     <Section
       number={4}
       label="Optional"
-      title={isFollowUp ? 'Anything **to add?**' : 'Whose **skin is it?**'}
+      title={isPersonFixed ? 'Anything **to add?**' : 'Whose **skin is it?**'}
     >
       <Card>
-        {isFollowUp ? (
-          <Text color="textSecondary">This follow-up is for {answers.personLabel ?? 'you'}.</Text>
+        {isPersonFixed ? (
+          <Text color="textSecondary">This photo is for {answers.personLabel ?? 'you'}.</Text>
         ) : (
           <PersonPicker
             value={answers.personLabel}

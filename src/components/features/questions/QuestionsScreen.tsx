@@ -25,7 +25,7 @@ import { WarningBanner } from '../triage/TriageBanner';
 import { WarningNotice } from '../triage/WarningNotice';
 
 export function QuestionsScreen(): ReactElement {
-  const { photo, answers, parentScanId, savedScanId } = useStore(draftStore);
+  const { photo, answers, parentScanId, savedScanId, trackId } = useStore(draftStore);
   const { reasons } = getDraftTriage(answers);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -66,7 +66,7 @@ export function QuestionsScreen(): ReactElement {
       <SymptomsQuestion symptoms={answers.symptoms} />
       <WarningSignsQuestion warningSigns={answers.warningSigns} />
       <WarningBanner reasons={reasons} />
-      <PersonQuestion answers={answers} isFollowUp={parentScanId !== null} />
+      <PersonQuestion answers={answers} isPersonFixed={parentScanId !== null || trackId !== null} />
       <Footnote icon={Lock}>Names, notes and warning signs stay on this phone.</Footnote>
       {submission.isEmergencySheetOpen && (
         <EmergencySheet reasons={reasons} onDismiss={submission.dismissEmergencySheet} />

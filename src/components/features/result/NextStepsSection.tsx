@@ -17,6 +17,7 @@ import { formatCount } from '@/content/text';
 import { SAME_DAY_ADVICE } from '@/content/triageText';
 import { getLikelyCulprit } from '@/domain/ranking';
 import { getOpenReasons } from '@/domain/scanChain';
+import { getUrgency } from '@/domain/triage';
 import type { ScanInChain } from '@/hooks/useScans';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -40,8 +41,12 @@ export function NextStepsSection({ scan, chain }: ScanInChain): ReactElement {
       {needsCare ? (
         <Card>
           <WarningNotice reasons={reasons} />
-          <BulletItem icon={PenLine}>Trace the edge in pen to see if it grows.</BulletItem>
-          <BulletItem icon={FileDown}>Export the PDF to show the clinician.</BulletItem>
+          {getUrgency(reasons) !== 'emergency' && (
+            <>
+              <BulletItem icon={PenLine}>Trace the edge in pen to see if it grows.</BulletItem>
+              <BulletItem icon={FileDown}>Export the PDF to show the clinician.</BulletItem>
+            </>
+          )}
         </Card>
       ) : (
         <Card>

@@ -9,6 +9,7 @@ import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
 import { StackHeader } from '@/components/ui/Header';
 import { Footnote } from '@/components/ui/IconText';
 import { Screen } from '@/components/ui/Screen';
+import { formatPerson } from '@/content/scanText';
 import { type PersonNameError, validatePersonName } from '@/domain/persons';
 import { useAction } from '@/hooks/useAction';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -59,7 +60,7 @@ export function PersonScreen(): ReactElement {
       {currentName !== undefined && (
         <ConfirmedAction
           title="Remove this person?"
-          message={`${currentName} leaves the list of people. Their scans stay in History.`}
+          message={`${formatPerson(currentName)} leaves the list of people. Their scans stay in History.`}
           confirmLabel="Remove"
           onConfirm={() => removePerson(currentName).then(goBack)}
         >

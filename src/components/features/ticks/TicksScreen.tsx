@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { GroupLabel, Section } from '@/components/ui/Section';
-import { isTrackActive, TRACK_DURATION_DAYS } from '@/domain/tickTrack';
+import { needsAttention, TRACK_DURATION_DAYS } from '@/domain/tickTrack';
 import { useTickTracks } from '@/hooks/useTickTracks';
 import { useTrackStatus } from '@/hooks/useTrackStatus';
 
@@ -20,7 +20,7 @@ import { DoctorReminder } from '../triage/DoctorReminder';
 export function TicksScreen(): ReactElement {
   const router = useRouter();
   const tracks = useTickTracks();
-  const currentTrack = tracks.find(isTrackActive);
+  const currentTrack = tracks.find(needsAttention);
   const otherTracks = tracks.filter((track) => track !== currentTrack);
   const { hasBullseyeCard } = useTrackStatus(currentTrack);
 

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -10,6 +11,7 @@ import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
 import { Row } from '@/components/ui/Layout';
 import { isTrackActive } from '@/domain/tickTrack';
 import { useAction } from '@/hooks/useAction';
+import { useScanNavigation } from '@/hooks/useScanNavigation';
 import { endTrack, resumeTrack } from '@/stores/actions/tickTracks';
 import type { ScanChain } from '@/types/scan';
 import type { TickTrack } from '@/types/tickTrack';
@@ -23,15 +25,23 @@ interface TrackActionsProps {
 
 export function TrackActions({ track, chain }: TrackActionsProps): ReactElement {
   const router = useRouter();
+  const { startTrackScan } = useScanNavigation();
   const resume = useAction(() => resumeTrack(track));
   return (
     <Row gap={8} align="stretch" canWrap>
-      {chain && (
+      {chain ? (
         <Button
           {...TILE_PROPS}
           label="Photos"
           icon={Images}
           onPress={() => router.navigate(`/scan/${chain[0].id}`)}
+        />
+      ) : (
+        <Button
+          {...TILE_PROPS}
+          label="Add photo"
+          icon={Camera}
+          onPress={() => startTrackScan(track)}
         />
       )}
       <Button
@@ -43,7 +53,7 @@ export function TrackActions({ track, chain }: TrackActionsProps): ReactElement 
       {isTrackActive(track) ? (
         <ConfirmedAction
           title="End this tick track?"
-          message="Its reminders stop. See a doctor for any rash, fever or aches that appear later."
+          message="Its reminders stop. A rash, fever or aches still need a doctor, whether already reported or appearing later."
           confirmLabel="Yes, end it"
           onConfirm={() => endTrack(track)}
         >

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Divider } from '@/components/ui/Divider';
 import { StackHeader } from '@/components/ui/Header';
 import { Footnote } from '@/components/ui/IconText';
@@ -36,10 +37,17 @@ export function TrackForm({
 }: TrackFormProps): ReactElement {
   const now = useNow();
   const [details, setDetails] = useState(initialDetails);
-  const save = useAction(() => onSave(details));
+  const [hasChanges, setHasChanges] = useState(false);
   const dateError = validateTrackDates(details, now);
-  const updateDetails = (changes: Partial<TickTrackDetails>): void =>
+  const save = useAction(() => {
+    setHasChanges(false);
+    return onSave(details);
+  });
+
+  function updateDetails(changes: Partial<TickTrackDetails>): void {
     setDetails({ ...details, ...changes });
+    setHasChanges(true);
+  }
 
   const footer = (
     <>
@@ -76,6 +84,7 @@ export function TrackForm({
           </Card>
         </Section>
       )}
+      <DiscardGuard hasChanges={hasChanges} onDiscard={() => setHasChanges(false)} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { getPreventiveTreatmentAdvice } from '@/content/tickGuidance';
-import { isInPreventiveTreatmentWindow, isTrackActive } from '@/domain/tickTrack';
+import { isInPreventiveTreatmentWindow, isTrackActive, needsAttention } from '@/domain/tickTrack';
 import { useNow } from '@/hooks/useNow';
 import { useSetting } from '@/hooks/useSetting';
 import { useTrackStatus } from '@/hooks/useTrackStatus';
@@ -21,18 +21,17 @@ export function TrackPanel({ track }: { track: TickTrack }): ReactElement {
   const now = useNow();
   const region = useSetting('region');
   const { chain, reasons, hasBullseyeCard } = useTrackStatus(track);
-  const isActive = isTrackActive(track);
 
   return (
     <>
       <TrackProgressCard track={track} reasons={reasons} now={now} />
-      {isActive && <CheckInCard track={track} now={now} />}
+      {needsAttention(track) && <CheckInCard track={track} now={now} />}
       <WarningBanner reasons={reasons} />
       {hasBullseyeCard && <BullseyeCard />}
       {isInPreventiveTreatmentWindow(track, now) && (
         <Notice icon={Stethoscope} {...getPreventiveTreatmentAdvice(region)} />
       )}
-      {isActive && <ReminderPermissionNotice />}
+      {isTrackActive(track) && <ReminderPermissionNotice />}
       {chain && <SizeChartCard chain={chain} />}
       <TrackActions track={track} chain={chain} />
     </>

@@ -28,13 +28,14 @@ interface TrackProgressCardProps {
 
 export function TrackProgressCard({ track, reasons, now }: TrackProgressCardProps): ReactElement {
   const ringSize = useIsCompactLayout() ? 104 : 124;
+  const dayCount = getDaysSinceBite(track, now);
   return (
     <Card accent="teal">
       <Row accessible gap={16}>
         <ProgressRing fraction={getTrackFraction(track, now)} size={ringSize} strokeWidth={11}>
-          <Text variant="numericDisplay">{getDaysSinceBite(track, now)}</Text>
+          <Text variant="numericDisplay">{dayCount}</Text>
           <Text variant="label" color="textTertiary" allowFontScaling={false}>
-            of {TRACK_DURATION_DAYS}
+            {dayCount <= TRACK_DURATION_DAYS ? `of ${TRACK_DURATION_DAYS}` : 'days'}
           </Text>
         </ProgressRing>
         <Column gap={4} isFlexible>

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { formatDate } from '@/content/dateText';
-import { getChainStatus, getOpenWarnings } from '@/domain/scanChain';
+import { formatWarningDate } from '@/content/scanText';
+import { getChainStatus, getLatestScan, getOpenWarnings } from '@/domain/scanChain';
 import { useNow } from '@/hooks/useNow';
 import type { Scan, ScanChain } from '@/types/scan';
 import type { ReasonCode } from '@/types/triage';
 
+import { SelfCareExceptions } from './SelfCareExceptions';
 import { TriageBanner } from './TriageBanner';
 
 interface ChainBannerProps {
@@ -18,21 +19,23 @@ interface ChainBannerProps {
 /** The highest open warning of a whole chain, so that a follow-up never hides an earlier one. */
 export function ChainBanner({ chain, currentScan, children }: ChainBannerProps): ReactElement {
   const now = useNow();
+  const status = getChainStatus(chain);
   const warnings = getOpenWarnings(chain);
 
   function getReasonCaption(reason: ReasonCode): string | undefined {
-    const source = warnings.find((warning) => warning.reason === reason)?.scan;
-    if (!source || source.id === currentScan?.id) return undefined;
-    return `For the scan of ${formatDate(source.createdAt, now)}`;
+    const warning = warnings.find((candidate) => candidate.reason === reason);
+    if (!warning || warning.occurredAt === currentScan?.createdAt) return undefined;
+    return formatWarningDate(warning, now);
   }
 
   return (
     <TriageBanner
-      status={getChainStatus(chain)}
+      status={status}
       reasons={warnings.map(({ reason }) => reason)}
       getReasonCaption={getReasonCaption}
     >
       {children}
+      {status === 'self_care' && <SelfCareExceptions scan={currentScan ?? getLatestScan(chain)} />}
     </TriageBanner>
   );
 }
