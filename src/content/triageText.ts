@@ -1,4 +1,4 @@
-import type { ChainStatus } from '@/domain/scanChain';
+import type { ChainStatus, EntryStatus } from '@/domain/scanChain';
 import type { ReasonCode } from '@/types/triage';
 
 import { parseEmphasis } from './text';
@@ -6,12 +6,13 @@ import { parseEmphasis } from './text';
 export const DOCTOR_REMINDER = 'Educational only – see a doctor to confirm';
 export const UNCLEAR_MESSAGE = 'Unclear – a clinician should look at this';
 
-export const STATUS_TEXT: Record<ChainStatus, { title: string; shortTitle: string }> = {
+export const STATUS_TEXT: Record<EntryStatus, { title: string; shortTitle: string }> = {
   emergency: { title: 'Get emergency help now', shortTitle: 'Emergency' },
   see_doctor_today: { title: 'See a doctor today', shortTitle: 'See a doctor' },
   see_doctor_soon: { title: 'See a doctor soon', shortTitle: 'See a doctor' },
   self_care: { title: 'No warning signs reported', shortTitle: 'Self-care' },
   reviewed: { title: 'Marked as seen by a clinician', shortTitle: 'Seen' },
+  no_new_warning: { title: 'No new warning; the earlier one stands', shortTitle: 'No new warning' },
   unanalyzed: { title: 'Not analyzed yet', shortTitle: 'Pending' },
 };
 

@@ -10,6 +10,8 @@ import { createTriage, getUrgency } from './triage';
 /** `reviewed` and `unanalyzed` have no open warning, but neither justifies a green banner. */
 export type ChainStatus = Urgency | 'reviewed' | 'unanalyzed';
 
+export type EntryStatus = ChainStatus | 'no_new_warning';
+
 export interface Warning {
   reason: ReasonCode;
   scan: Scan;
@@ -64,9 +66,11 @@ export function getOpenWarnings(chain: ScanChain): Warning[] {
   });
 }
 
-/** The status that one scan had before any review by a clinician. */
-export function getRecordedStatus(scan: Scan): ChainStatus {
-  return getChainStatus([clearReview(scan)]);
+/** One timeline entry's status before any review. It is not green while an earlier warning is open. */
+export function getEntryStatus(chain: ScanChain, scan: Scan): EntryStatus {
+  const status = getChainStatus([clearReview(scan)]);
+  const hasEarlierWarning = getOpenReasons(chain.slice(0, chain.indexOf(scan))).length > 0;
+  return status === 'self_care' && hasEarlierWarning ? 'no_new_warning' : status;
 }
 
 export function getChainStatus(chain: ScanChain): ChainStatus {

@@ -18,7 +18,7 @@ import type { Scan } from '@/types/scan';
 
 import { useSetting } from './useSetting';
 
-export interface ReferenceChoice {
+interface ReferenceChoice {
   /** Null selects the typed width. */
   coin: Coin | null;
   widthText: string;

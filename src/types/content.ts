@@ -7,7 +7,7 @@ export type SkinMark = CulpritCode | 'bullseye' | 'lyme_patch';
 export type TickRemovalDrawing = 'grip' | 'pull' | 'clean' | 'leave' | 'freeze' | 'wait';
 
 /** One column of the look-alike table. A value has at most 40 characters. */
-export interface LookalikeRows {
+interface LookalikeRows {
   pattern: string;
   location: string;
   timing: string;
@@ -45,7 +45,7 @@ export interface Advice {
   detail: string;
 }
 
-export interface TickRemovalStep extends Advice {
+interface TickRemovalStep extends Advice {
   drawing: TickRemovalDrawing;
 }
 

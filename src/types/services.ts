@@ -9,7 +9,7 @@ import type { CalendarDate } from './time';
 type Unsubscribe = () => void;
 
 /** A file in a multipart body: React Native's file descriptor, or a standard `File`. */
-export type UploadPart = { uri: string; name: string; type: string } | File;
+type UploadPart = { uri: string; name: string; type: string } | File;
 
 export interface ScanUpload extends Required<Omit<ScanRequest, 'image'>> {
   image: UploadPart;

@@ -1,5 +1,10 @@
 import { getHistorySections } from '@/domain/history';
-import { getChainStatus, getOpenWarnings, groupScanChains } from '@/domain/scanChain';
+import {
+  getChainStatus,
+  getEntryStatus,
+  getOpenWarnings,
+  groupScanChains,
+} from '@/domain/scanChain';
 import { getFollowUpAnswers } from '@/domain/scanDraft';
 import { markReviewed, replaceRuleReasons } from '@/domain/scanTransitions';
 
@@ -51,6 +56,12 @@ describe('status', () => {
 
   test('a calm follow-up does not erase a warning', () => {
     expect(getChainStatus([feverScan, buildFollowUp(feverScan, 24)])).toBe('see_doctor_today');
+  });
+
+  test('a calm follow-up is not green in the timeline while an earlier warning is open', () => {
+    const followUp = buildFollowUp(feverScan, 24);
+
+    expect(getEntryStatus([feverScan, followUp], followUp)).toBe('no_new_warning');
   });
 
   test('an unsent follow-up raises the status', () => {

@@ -23,12 +23,7 @@ import {
 } from '@/content/triageText';
 import { getNoticedAt } from '@/domain/hours';
 import { isUnclear } from '@/domain/ranking';
-import {
-  getChainStatus,
-  getLatestScan,
-  getOpenWarnings,
-  getRecordedStatus,
-} from '@/domain/scanChain';
+import { getChainStatus, getLatestScan, getOpenWarnings, getEntryStatus } from '@/domain/scanChain';
 import { getSizeChartLayout, hasSizeChart } from '@/domain/sizeChart';
 import type { Scan, ScanChain } from '@/types/scan';
 import type { Settings } from '@/types/settings';
@@ -57,9 +52,8 @@ export function renderReport(
   // A long report repeats these photos on its first page.
   const keyScans = [firstScan, warnings[0]?.scan, getLatestScan(chain)];
   const entries = chain.map((scan) => ({
-    ...createEntryView(scan, settings.region),
+    ...createEntryView(chain, scan, settings.region),
     scan,
-    position: formatChainPosition(chain, scan),
     photoBase64: photosByScanId.get(scan.id),
   }));
 
@@ -87,13 +81,14 @@ export function renderReport(
   );
 }
 
-function createEntryView(scan: Scan, regionCode: string): object {
-  const status = getRecordedStatus(scan);
+function createEntryView(chain: ScanChain, scan: Scan, regionCode: string): object {
+  const status = getEntryStatus(chain, scan);
   return {
     status,
     statusTitle: STATUS_TEXT[status].title,
     isReviewed: scan.reviewedReasons.length > 0,
     reasons: scan.triageReasons.map((reason) => formatReason(scan, reason)).join(' '),
+    position: formatChainPosition(chain, scan),
     takenAt: formatDateTime(scan.createdAt),
     bodySite: BODY_SITE_LABELS[scan.bodySite],
     age: formatHours(scan.hoursSinceNoticed),

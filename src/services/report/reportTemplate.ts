@@ -25,7 +25,7 @@ export const REPORT_TEMPLATE = `<!doctype html>
 
   <section class="triage {{status}}">
     <h2>{{statusTitle}}</h2>
-    <ul>{{#warnings}}<li>{{text}} <span class="faint">Scan of {{date}}</span></li>{{/warnings}}</ul>
+    <ul>{{#warnings}}<li>{{text}} <span class="faint">{{date}}</span></li>{{/warnings}}</ul>
     <p>{{advice}}</p>
   </section>
   <p class="reminder">{{reminder}}</p>

@@ -17,7 +17,7 @@ import {
 } from '@/content/scanText';
 import { joinDetails } from '@/content/text';
 import { DOCTOR_REMINDER } from '@/content/triageText';
-import { getLatestScan, getRecordedStatus } from '@/domain/scanChain';
+import { getEntryStatus, getLatestScan } from '@/domain/scanChain';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useScanNavigation } from '@/hooks/useScanNavigation';
@@ -57,7 +57,7 @@ export function TimelineEntry({ scan, chain }: ScanInChain): ReactElement {
             </Text>
             {scan.note !== null && <Text color="textSecondary">“{scan.note}”</Text>}
             <Row gap={6} canWrap>
-              <StatusPill status={getRecordedStatus(scan)} />
+              <StatusPill status={getEntryStatus(chain, scan)} />
               {scan.reviewedReasons.length > 0 && <StatusPill status="reviewed" />}
             </Row>
           </Touchable>
