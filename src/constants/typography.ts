@@ -47,5 +47,7 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
+/** For narrow columns, where larger text would break inside words. */
+export const MAX_COLUMN_FONT_SCALE = 1.4;
 /** For headers, footers and camera controls, which do not scroll. */
 export const MAX_PINNED_FONT_SCALE = 1.25;

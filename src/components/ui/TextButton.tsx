@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 
@@ -27,7 +28,12 @@ export function TextButton({
 }: TextButtonProps): ReactElement {
   const contentColor = isDisabled ? 'textTertiary' : color;
   return (
-    <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={onPress}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Row gap={6} justify="center">
         {icon && <Icon icon={icon} size={17} color={contentColor} />}
         <Text variant="bodyStrong" color={contentColor}>
@@ -37,3 +43,5 @@ export function TextButton({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ button: { maxWidth: '100%' } });

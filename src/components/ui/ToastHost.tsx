@@ -15,7 +15,9 @@ const TOAST_CONFIG: ToastConfig = { info: (params) => <ToastCard {...params} /> 
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + 12} onPress={() => Toast.hide()} />;
+  return (
+    <Toast type="info" config={TOAST_CONFIG} topOffset={top + 12} onPress={() => Toast.hide()} />
+  );
 }
 
 function ToastCard({

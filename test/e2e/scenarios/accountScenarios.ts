@@ -41,15 +41,14 @@ export const accountScenarios: Scenarios = {
     await app.selectDevScenario('slow');
     await app.pressButtons('Settings', 'Get unlimited scans');
     await inspectState('loading', 'Getting prices from the store');
-    await app.page.clock.fastForward(8000);
     await app.pressButtons(/^Subscribe for/);
     await inspectState('purchasing', 'Subscribe for');
     await app.waitForText('You’re all set.');
     await app.selectDevScenario('network_error');
-    await app.page.clock.fastForward(73 * 3_600_000);
     await app.pressButtons('Done');
     await app.waitForText('Appearance');
     await app.pressButtons('Back');
+    await app.page.clock.fastForward(73 * 3_600_000);
     await app.submitScan();
     await inspectState('unconfirmed', 'subscription can’t be confirmed');
   },

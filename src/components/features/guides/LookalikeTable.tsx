@@ -7,6 +7,7 @@ import { Frame } from '@/components/ui/Frame';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_COLUMN_FONT_SCALE } from '@/constants/typography';
 import { ARTICLES } from '@/content/articles';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -44,7 +45,12 @@ export function LookalikeTable({ codes, skinTone }: LookalikeTableProps): ReactE
             style={styles.columnHeader}
           >
             <CulpritImage culpritCode={code} size={48} />
-            <Text variant={textVariant} weight="extrabold" isCentered>
+            <Text
+              variant={textVariant}
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+              weight="extrabold"
+              isCentered
+            >
               {title}
             </Text>
             <Frame>
@@ -69,7 +75,11 @@ export function LookalikeTable({ codes, skinTone }: LookalikeTableProps): ReactE
                 isFlexible
                 style={[styles.cell, index > 0 && styles.dividedCell]}
               >
-                <Text variant={textVariant} isCentered>
+                <Text
+                  variant={textVariant}
+                  maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+                  isCentered
+                >
                   {lookalikeRows[name]}
                 </Text>
               </Column>

@@ -68,7 +68,7 @@ export function PaywallScreen(): ReactElement {
       {reasons.map((reason) => (
         <RichText key={reason}>{REASON_TEXT[reason]}</RichText>
       ))}
-      <PaywallBenefits hasMascot={reasons.length === 0} />
+      <PaywallBenefits hasMascot={reasons.length === 0 && paywall.outcome === null} />
       <PlanOptions paywall={paywall} selectedPlan={selectedPlan} onSelect={setSelectedPlanId} />
       <Footnote icon={ShieldCheck}>Emergency help and guides are always free.</Footnote>
     </Screen>

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
@@ -11,6 +12,7 @@ import { FixedScreen } from '@/components/ui/Screen';
 import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { SIZES } from '@/constants/layout';
 import { EMERGENCY_REGIONS } from '@/content/emergencyRegions';
 import { formatRegion } from '@/content/regionLookup';
 import { searchRegions } from '@/domain/region';
@@ -24,7 +26,7 @@ import type { EmergencyRegion } from '@/types/content';
 export function RegionScreen(): ReactElement {
   const router = useRouter();
   const goBack = useGoBack();
-  const paddingBottom = useBottomPadding();
+  const marginBottom = useBottomPadding();
   const currentCode = useSetting('region');
   const [query, setQuery] = useState('');
 
@@ -51,42 +53,43 @@ export function RegionScreen(): ReactElement {
 
   return (
     <FixedScreen header={header}>
-      <FlatList
-        data={searchRegions(EMERGENCY_REGIONS, query)}
-        keyExtractor={({ code }) => code}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={16}
-        contentContainerStyle={[styles.list, { paddingBottom }]}
-        ItemSeparatorComponent={RegionDivider}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            title="No country **found**"
-            message="Try its English name, or fewer letters."
-          />
-        }
-        renderItem={({ item: region }) => (
-          <SelectionRow
-            role="radio"
-            label={`${region.name}, ${region.emergencyNumber}`}
-            isSelected={region.code === currentCode}
-            onPress={() => selectRegion.run(region)}
-          >
-            <Row>
-              <Column isFlexible>
-                <Text weight="semibold">{region.name}</Text>
-              </Column>
-              <Text color="textTertiary">{region.emergencyNumber}</Text>
-            </Row>
-          </SelectionRow>
-        )}
-      />
+      <Card style={[styles.card, { marginBottom }]}>
+        <FlatList
+          data={searchRegions(EMERGENCY_REGIONS, query)}
+          keyExtractor={({ code }) => code}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={16}
+          contentContainerStyle={styles.list}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Search}
+              title="No country **found**"
+              message="Try its English name, or fewer letters."
+            />
+          }
+          renderItem={({ item: region }) => (
+            <SelectionRow
+              role="radio"
+              label={`${region.name}, ${region.emergencyNumber}`}
+              isSelected={region.code === currentCode}
+              onPress={() => selectRegion.run(region)}
+            >
+              <Row>
+                <Column isFlexible>
+                  <Text weight="semibold">{region.name}</Text>
+                </Column>
+                <Text color="textTertiary">{region.emergencyNumber}</Text>
+              </Row>
+            </SelectionRow>
+          )}
+        />
+      </Card>
     </FixedScreen>
   );
 }
 
-function RegionDivider(): ReactElement {
-  return <Divider color="border" />;
-}
-
-const styles = StyleSheet.create({ list: { flexGrow: 1, paddingHorizontal: 20 } });
+const styles = StyleSheet.create({
+  card: { flex: 1, margin: SIZES.gutter, marginTop: 8, padding: 0, overflow: 'hidden' },
+  list: { flexGrow: 1, paddingHorizontal: SIZES.cardPadding },
+});

@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/layout';
 import type { ColorName } from '@/constants/theme';
+import { MAX_COLUMN_FONT_SCALE } from '@/constants/typography';
 import { formatDayAndMonth } from '@/content/dateText';
 import type { Milestone } from '@/domain/tickTrack';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -43,7 +44,12 @@ export function MilestoneRow({ milestones }: { milestones: Milestone[] }): React
                 {day}
               </Text>
             </View>
-            <Text variant="caption" color={status === 'due' ? 'teal' : 'textTertiary'} isCentered>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+              color={status === 'due' ? 'teal' : 'textTertiary'}
+              isCentered
+            >
               {caption}
             </Text>
           </Column>
