@@ -77,8 +77,9 @@ export function getChainStatus(chain: ScanChain): ChainStatus {
   const openReasons = getOpenReasons(chain);
   if (openReasons.length > 0) return getUrgency(openReasons);
 
-  const { status, reviewedReasons } = getLatestScan(chain);
-  if (reviewedReasons.length > 0) return 'reviewed';
+  const { status, reviewedReasons, createdAt } = getLatestScan(chain);
+  const hasLaterReport = Object.values(chain[0].reportTimes ?? {}).some((time) => time > createdAt);
+  if (reviewedReasons.length > 0 || hasLaterReport) return 'reviewed';
   return status === 'done' ? 'self_care' : 'unanalyzed';
 }
 

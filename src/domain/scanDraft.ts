@@ -59,3 +59,12 @@ export function getFollowUpAnswers(chain: ScanChain, now: Date): DraftAnswers {
     note: '',
   };
 }
+
+/** A new photo of another person or body site is a different mark. Any other edit is a correction. */
+export function isSameMark(earlierScan: Scan, scan: Scan): boolean {
+  const isSamePhoto = earlierScan.createdAt === scan.createdAt;
+  return (
+    isSamePhoto ||
+    (earlierScan.personLabel === scan.personLabel && earlierScan.bodySite === scan.bodySite)
+  );
+}

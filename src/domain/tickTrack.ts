@@ -1,15 +1,11 @@
 import type { Scan } from '@/types/scan';
-import {
-  TICK_REPORTS,
-  type TickReport,
-  type TickTrack,
-  type TickTrackDetails,
-} from '@/types/tickTrack';
+import type { TickTrack, TickTrackDetails } from '@/types/tickTrack';
 import type { CalendarDate } from '@/types/time';
 
 import { addCalendarDays, countDaysBetween, getCalendarDate } from './calendarDate';
 import { compareIsoStrings } from './collections';
 import { getNoticedAt } from './hours';
+import { getOpenSigns } from './tickReports';
 
 export const TRACK_DURATION_DAYS = 30;
 export const REMINDER_DAYS = [3, 7, 14, TRACK_DURATION_DAYS];
@@ -35,7 +31,7 @@ export function createTickTrack(
     reminderDays: REMINDER_DAYS,
     remindersStartDate: null,
     rashRingReported: false,
-    feverReported: false,
+    reports: [],
     checkInDates: [],
     endDate: null,
   };
@@ -104,13 +100,9 @@ export function isTrackActive(track: TickTrack): boolean {
   return track.endDate === null;
 }
 
-export function getOpenReports(track: TickTrack): TickReport[] {
-  return TICK_REPORTS.filter((report) => track[report]);
-}
-
 /** Ending a track stops its reminders, but does not hide a warning. */
 export function needsAttention(track: TickTrack): boolean {
-  return isTrackActive(track) || getOpenReports(track).length > 0;
+  return isTrackActive(track) || getOpenSigns(track).length > 0;
 }
 
 export type TrackPhase = 'watching' | 'check_in_due' | 'complete' | 'ended';
@@ -131,7 +123,7 @@ export function isInPreventiveTreatmentWindow(track: TickTrack, now: Date): bool
 export function sortTracks(tracks: TickTrack[]): TickTrack[] {
   return [...tracks].sort(
     (first, second) =>
-      getOpenReports(second).length - getOpenReports(first).length ||
+      getOpenSigns(second).length - getOpenSigns(first).length ||
       Number(isTrackActive(second)) - Number(isTrackActive(first)) ||
       compareIsoStrings(second.biteDate, first.biteDate),
   );

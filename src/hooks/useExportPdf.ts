@@ -1,6 +1,6 @@
 import { exportReport } from '@/services/report/exportReport';
 import { settingsStore } from '@/stores/settingsStore';
-import { findChainTrack } from '@/stores/tickTrackStore';
+import { tickTrackStore } from '@/stores/tickTrackStore';
 import type { ScanChain } from '@/types/scan';
 
 import { type Action, useAction } from './useAction';
@@ -12,7 +12,7 @@ export function useExportPdf(chain: ScanChain): Action<void> {
     () =>
       exportReport(services, {
         chain,
-        track: findChainTrack(chain[0].id),
+        tracks: tickTrackStore.getItems(),
         settings: settingsStore.getValue(),
         now: new Date(),
       }),

@@ -66,7 +66,10 @@ export function useMeasurementEditor({ measurement, imageSize }: Scan): Measurem
     },
     coins,
     reference,
-    updateReference: (changes) => setReference({ ...reference, ...changes }),
+    updateReference(changes) {
+      setHasChanges(true);
+      setReference({ ...reference, ...changes });
+    },
     hasChanges,
     clearHasChanges: () => setHasChanges(false),
     outcome: measureMark({ ...fittedCircles, referenceWidthMm }),

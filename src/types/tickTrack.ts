@@ -1,7 +1,19 @@
 import * as v from 'valibot';
 
 import { bodySiteValues } from './api';
-import { calendarDateSchema } from './time';
+import { calendarDateSchema, timestampSchema } from './time';
+
+/** The signs that a check-in can report, named by their triage reasons. */
+export const TICK_SIGNS = ['tick_ring_reported', 'tick_fever_reported'] as const;
+export type TickSign = (typeof TICK_SIGNS)[number];
+
+const tickReportSchema = v.object({
+  sign: v.picklist(TICK_SIGNS),
+  reportedAt: timestampSchema,
+  /** Whether the user marked it as seen by a clinician. */
+  isReviewed: v.boolean(),
+});
+export type TickReport = v.InferOutput<typeof tickReportSchema>;
 
 export const tickTrackSchema = v.object({
   id: v.string(),
@@ -14,8 +26,10 @@ export const tickTrackSchema = v.object({
   reminderDays: v.array(v.number()),
   /** When reminders were first scheduled for this `biteDate`. Null until then. */
   remindersStartDate: v.nullable(calendarDateSchema),
+  /** Oldest first. */
+  reports: v.array(tickReportSchema),
+  /** Whether `reports` has a ring. */
   rashRingReported: v.boolean(),
-  feverReported: v.boolean(),
   checkInDates: v.array(calendarDateSchema),
   endDate: v.nullable(calendarDateSchema),
 });
@@ -25,6 +39,3 @@ export type TickTrackDetails = Pick<
   TickTrack,
   'personLabel' | 'bodySite' | 'biteDate' | 'removedDate'
 >;
-
-export const TICK_REPORTS = ['rashRingReported', 'feverReported'] as const;
-export type TickReport = (typeof TICK_REPORTS)[number];

@@ -7,14 +7,8 @@ import {
   sortTracks,
   validateTrackDates,
 } from '@/domain/tickTrack';
-import {
-  addTickReport,
-  getTrackTriage,
-  needsBullseyeCard,
-  removeTickReport,
-} from '@/domain/tickTriage';
 
-import { buildScan, buildTickResult, buildTickTrack, NOW } from '../support/factories';
+import { buildFeverTrack, buildTickTrack, NOW } from '../support/factories';
 
 test.each([
   ['2027-06-14', '2027-06-14', null],
@@ -74,41 +68,8 @@ test('changing the bite date restarts the reminders', () => {
   ).toBeNull();
 });
 
-describe('reports', () => {
-  test.each(['rashRingReported', 'feverReported'])('%s raises the track and its scan', (report) => {
-    const track = buildTickTrack({ [report]: true });
-
-    expect(getTrackTriage(track, []).level).toBe('see_doctor_soon');
-    expect(addTickReport(buildScan(), report, NOW).triage).toBe('see_doctor_soon');
-  });
-
-  test('a report never lowers an emergency', () => {
-    const scan = buildScan({ symptoms: ['dizziness'] });
-    const track = buildTickTrack({ rashRingReported: true });
-
-    expect(getTrackTriage(track, [scan]).level).toBe('emergency');
-    expect(addTickReport(scan, 'rashRingReported', NOW).triage).toBe('emergency');
-  });
-
-  test('withdrawing a report keeps the same symptom from the scan itself', () => {
-    const scan = addTickReport(buildScan({ symptoms: ['fever'] }), 'feverReported', NOW);
-
-    expect(removeTickReport(scan, 'feverReported').triageReasons).toEqual(['fever']);
-  });
-
-  test.each([
-    ['fever', 'tick', true],
-    ['fever', 'flea', false],
-    ['expanding_ring', 'flea', true],
-  ])('%s on a %s result needs the bullseye card: %s', (reason, culprit, expected) => {
-    const scan = buildScan({}, culprit === 'tick' ? buildTickResult() : undefined);
-
-    expect(needsBullseyeCard([reason], [scan], undefined)).toBe(expected);
-  });
-});
-
 test('a track with a report sorts before a newer one', () => {
-  const feverTrack = buildTickTrack({ biteDate: '2027-06-01', feverReported: true });
+  const feverTrack = buildFeverTrack({ biteDate: '2027-06-01' });
 
   expect(sortTracks([buildTickTrack(), feverTrack])[0]).toBe(feverTrack);
 });

@@ -4,13 +4,14 @@ import { tickTrackStore } from '@/stores/tickTrackStore';
 
 import {
   buildEntitlement,
+  buildFeverTrack,
   buildScan,
   buildSettings,
   buildTickResult,
   buildTickTrack,
 } from '../support/factories';
 import { renderApp, returnToForeground } from '../support/renderApp';
-import { getOnlyScan, services } from '../support/testEnvironment';
+import { getOnlyScan, services, simulateFullDisk } from '../support/testEnvironment';
 import {
   expectText,
   fillField,
@@ -73,12 +74,12 @@ test('a reported fever raises the scan too', async () => {
 });
 
 test('withdrawing a report asks first', async () => {
-  await renderTrack({ tracks: [{ ...track, feverReported: true }] });
+  await renderTrack({ tracks: [buildFeverTrack(track)] });
 
   await toggleCheckbox('Fever');
 
   await expectText('Remove this report?');
-  expect(tickTrackStore.getItem(track.id).feverReported).toBe(true);
+  expect(tickTrackStore.getItem(track.id).reports).toHaveLength(1);
 });
 
 test('a check-in clears the due milestone', async () => {
@@ -177,7 +178,7 @@ test('a report shows on the scan with the date on which it was made', async () =
 });
 
 describe('with a fever on a track that has no photo', () => {
-  const feverTrack = buildTickTrack({ bodySite: 'leg', feverReported: true });
+  const feverTrack = buildFeverTrack({ bodySite: 'leg' });
 
   test('a photo added to the track keeps the warning', async () => {
     await renderApp({ tracks: [feverTrack], url: '/ticks' });
@@ -201,4 +202,15 @@ describe('with a fever on a track that has no photo', () => {
 
     await expectText('See a doctor today');
   });
+});
+
+test('after a failed save, leaving the track form still asks first', async () => {
+  await renderTrack();
+  await pressButtons('Edit dates');
+  await fillField('Bite date', '2027-06-01');
+  simulateFullDisk();
+
+  await pressButtons('Save changes', 'Back');
+
+  await expectText('Discard your changes?');
 });

@@ -1,6 +1,7 @@
 import { exportReport } from '@/services/report/exportReport';
 
 import {
+  buildFeverTrack,
   buildFollowUp,
   buildMeasurement,
   buildScan,
@@ -9,8 +10,8 @@ import {
 } from '../support/factories';
 import { seedData, services } from '../support/testEnvironment';
 
-async function exportChain(chain, settings = buildSettings()) {
-  await exportReport(services, { chain, track: undefined, settings, now: NOW });
+async function exportChain(chain, settings = buildSettings(), tracks = []) {
+  await exportReport(services, { chain, tracks, settings, now: NOW });
   return services.sharePdf.mock.calls[0][0];
 }
 
@@ -76,4 +77,10 @@ test.each([
   ['DE', 'a4'],
 ])('the region %s prints on %s paper', async (region, expected) => {
   expect((await exportChain([buildScan()], buildSettings({ region }))).paperSize).toBe(expected);
+});
+
+test('a green report names the person’s open tick warning', async () => {
+  const { html } = await exportChain([buildScan()], buildSettings(), [buildFeverTrack()]);
+
+  expect(html).toContain('A tick warning is still open');
 });

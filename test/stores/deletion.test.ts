@@ -71,6 +71,16 @@ describe('deleting a scan', () => {
     expect(tickTrackStore.getItems()).toHaveLength(1);
   });
 
+  test('that has no result keeps the tick track it was added to', async () => {
+    const unsentScan = buildPendingScan();
+    const track = buildTickTrack({ scanId: unsentScan.id });
+    await seedData({ scans: [unsentScan], tracks: [track] });
+
+    await deleteScan(services, unsentScan.id);
+
+    expect(tickTrackStore.getItem(track.id)).toEqual({ ...track, scanId: null });
+  });
+
   test('that was never uploaded queues no request', async () => {
     const unsentScan = buildPendingScan();
     await seedData({ scans: [unsentScan] });

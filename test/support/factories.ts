@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { applyResult, createPendingScan, markAnalyzing } from '@/domain/scanTransitions';
+import { addReport } from '@/domain/tickReports';
 import { createTickTrack } from '@/domain/tickTrack';
 import type { CulpritCode, ErrorCode, ErrorResponse, QualityReason, ScanResult } from '@/types/api';
 import type { Entitlement } from '@/types/entitlement';
@@ -97,6 +98,11 @@ export function buildMeasurement(markWidthMm: number): Measurement {
 export function buildTickTrack(overrides: Partial<TickTrack> = {}): TickTrack {
   const details = { personLabel: null, bodySite: null, biteDate: '2027-06-14', removedDate: null };
   return { ...createTickTrack(randomUUID(), null, details), ...overrides };
+}
+
+/** A track on which a fever was reported at NOW. */
+export function buildFeverTrack(overrides: Partial<TickTrack> = {}) {
+  return addReport(buildTickTrack(overrides), 'tick_fever_reported', NOW);
 }
 
 export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlement {

@@ -12,6 +12,7 @@ import {
   formatSymptoms,
   formatWarningDate,
 } from '@/content/scanText';
+import { getSelfCareExceptions } from '@/content/selfCareExceptions';
 import { removeEmphasis } from '@/content/text';
 import { formatTrackDates } from '@/content/trackText';
 import {
@@ -36,17 +37,19 @@ const CHART_SIZE = { width: 660, height: 120 };
 
 export interface ReportSubject {
   chain: ScanChain;
-  track: TickTrack | undefined;
+  /** All tracks, because one that is not linked to the chain can hold a warning for its person. */
+  tracks: TickTrack[];
   settings: Settings;
   now: Date;
 }
 
 /** Returns the report's HTML. `photosByScanId` holds base64 JPEG data. */
 export function renderReport(
-  { chain, track, settings, now }: ReportSubject,
+  { chain, tracks, settings, now }: ReportSubject,
   photosByScanId: ReadonlyMap<string, string>,
 ): string {
   const [firstScan] = chain;
+  const track = tracks.find(({ scanId }) => scanId === firstScan.id);
   const status = getChainStatus(chain);
   const warnings = getOpenWarnings(chain);
   // A long report repeats these photos on its first page.
@@ -72,6 +75,7 @@ export function renderReport(
         text: removeEmphasis(REASON_TEXT[warning.reason]),
         date: formatWarningDate(warning, now),
       })),
+      exceptions: status === 'self_care' && listExceptions(getLatestScan(chain), tracks),
       advice: removeEmphasis(getStatusAdvice(status, settings.emergencyNumber).join(' ')),
       chart: hasSizeChart(chain) && createChartView(chain),
       keyEntries: chain.length > 2 && entries.filter(({ scan }) => keyScans.includes(scan)),
@@ -79,6 +83,12 @@ export function renderReport(
     },
     REPORT_PARTIALS,
   );
+}
+
+function listExceptions(scan: Scan, tracks: TickTrack[]): string[] {
+  const { tickWarning, urgentSteps } = getSelfCareExceptions(scan, tracks);
+  const warnings = tickWarning ? [`${tickWarning.title}. ${tickWarning.detail}`] : [];
+  return [...warnings, ...urgentSteps].map(removeEmphasis);
 }
 
 function createEntryView(chain: ScanChain, scan: Scan, regionCode: string): object {

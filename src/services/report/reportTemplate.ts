@@ -26,6 +26,7 @@ export const REPORT_TEMPLATE = `<!doctype html>
   <section class="triage {{status}}">
     <h2>{{statusTitle}}</h2>
     <ul>{{#warnings}}<li>{{text}} <span class="faint">{{date}}</span></li>{{/warnings}}</ul>
+    {{#exceptions}}<p><b>{{.}}</b></p>{{/exceptions}}
     <p>{{advice}}</p>
   </section>
   <p class="reminder">{{reminder}}</p>

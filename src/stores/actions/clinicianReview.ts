@@ -1,20 +1,15 @@
 import { getChainId } from '@/domain/scanChain';
 import { clearReview, markReviewed } from '@/domain/scanTransitions';
+import { setReportsReviewed } from '@/domain/tickReports';
 import type { ScanChain } from '@/types/scan';
 
 import { scanStore } from '../scanStore';
 import { findChainTrack, tickTrackStore } from '../tickTrackStore';
 
-/** Also clears the tick track's reports, so that a sign which returns can be reported again. */
-export async function markChainReviewed(chain: ScanChain): Promise<void> {
-  await scanStore.saveItems(chain.map(markReviewed));
+/** Marks every current warning of the chain and its tick track as seen, or reopens them. */
+export async function setChainReviewed(chain: ScanChain, isReviewed: boolean): Promise<void> {
+  await scanStore.saveItems(chain.map(isReviewed ? markReviewed : clearReview));
 
   const track = findChainTrack(getChainId(chain[0]));
-  if (track) {
-    await tickTrackStore.saveItems([{ ...track, rashRingReported: false, feverReported: false }]);
-  }
-}
-
-export function reopenChainWarnings(chain: ScanChain): Promise<void> {
-  return scanStore.saveItems(chain.map(clearReview));
+  if (track) await tickTrackStore.saveItems([setReportsReviewed(track, isReviewed)]);
 }

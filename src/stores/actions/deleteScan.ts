@@ -26,8 +26,16 @@ export async function deleteScan(
   await fileStorage.deleteTemporaryFiles(draftStore.getState().photo?.uri);
   await enqueueRemoteDeletions(scans.flatMap((scan) => scan.imageRemoteKey ?? []));
 
-  const track = findChainTrack(scanId);
-  if (track) await tickTrackStore.deleteItems([track.id]);
+  await releaseTrack(scanId);
   await scanStore.deleteItems(scanIds);
   void flushRemoteDeletions(scanApi);
+}
+
+/** A track can start only from a result, so the track of an unfinished scan predates it and stays. */
+async function releaseTrack(scanId: string): Promise<void> {
+  const track = findChainTrack(scanId);
+  if (!track) return;
+
+  if (scanStore.getItem(scanId)?.status === 'done') await tickTrackStore.deleteItems([track.id]);
+  else await tickTrackStore.saveItems([{ ...track, scanId: null }]);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { getChainId } from '@/domain/scanChain';
+import { isSameMark } from '@/domain/scanDraft';
 import { createPendingScan } from '@/domain/scanTransitions';
 import type { ScanAnswers } from '@/types/scan';
 import type { PreparedPhoto } from '@/types/scanDraft';
@@ -16,8 +17,7 @@ import { linkTrackScan } from './tickTracks';
 
 /**
  * Stores the draft as a `pending` scan and returns its id. The id is always new, because the server
- * refuses a known id with other content. The draft's earlier version is deleted, unless both the
- * photo and the person changed, which makes this a separate scan.
+ * refuses a known id with other content.
  */
 export async function saveDraft(
   services: Services,
@@ -56,11 +56,15 @@ export async function saveDraft(
     savedScanId: id,
     hasUnsavedAnswers: false,
   });
-  // The track moves first, because deleting its earlier scan would delete it too.
   if (track) await linkTrackScan(track, id);
-  if (isSamePhoto || earlierScan?.personLabel === scan.personLabel) {
-    await deleteScan(services, earlierScan.id);
-  }
+  if (earlierScan && isSameMark(earlierScan, scan)) await replaceScan(services, earlierScan.id, id);
   if (scan.measurement) await reapplyMeasurementRules(getChainId(scan));
   return id;
+}
+
+/** The follow-ups move first, because deleting a first scan deletes its follow-ups. */
+async function replaceScan(services: Services, oldId: string, newId: string): Promise<void> {
+  const followUps = scanStore.getItems().filter((scan) => scan.parentScanId === oldId);
+  await scanStore.saveItems(followUps.map((scan) => ({ ...scan, parentScanId: newId })));
+  await deleteScan(services, oldId);
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
 import { getCalendarDate } from '@/domain/calendarDate';
-import { addCheckIn, applyTrackDetails, createTickTrack, getOpenReports } from '@/domain/tickTrack';
-import { addTickReport, removeTickReport } from '@/domain/tickTriage';
-import type { TickReport, TickTrack, TickTrackDetails } from '@/types/tickTrack';
+import { addReport, applyTrackReports, withdrawReport } from '@/domain/tickReports';
+import { addCheckIn, applyTrackDetails, createTickTrack } from '@/domain/tickTrack';
+import type { TickSign, TickTrack, TickTrackDetails } from '@/types/tickTrack';
 
 import { updateScan } from '../scanStore';
 import { tickTrackStore } from '../tickTrackStore';
@@ -22,12 +22,8 @@ export async function startTrack(
   return track.id;
 }
 
-/** Makes `scanId` the track's first scan, and copies the track's open reports to it. */
-export async function linkTrackScan(track: TickTrack, scanId: string): Promise<void> {
-  for (const report of getOpenReports(track)) {
-    await updateScan(scanId, (scan) => addTickReport(scan, report, new Date()));
-  }
-  await tickTrackStore.saveItems([{ ...track, scanId }]);
+export function linkTrackScan(track: TickTrack, scanId: string): Promise<void> {
+  return saveTrackAndScan({ ...track, scanId });
 }
 
 export async function editTrack(track: TickTrack, details: TickTrackDetails): Promise<void> {
@@ -39,19 +35,13 @@ export function recordCheckIn(track: TickTrack): Promise<void> {
   return tickTrackStore.saveItems([addCheckIn(track, new Date())]);
 }
 
-export async function setTrackReport(
-  track: TickTrack,
-  report: TickReport,
-  isReported: boolean,
-): Promise<void> {
-  const updatedTrack = { ...addCheckIn(track, new Date()), [report]: isReported };
-  // The scan is written first, so that a failed write cannot leave it below the track's level.
-  if (track.scanId) {
-    await updateScan(track.scanId, (scan) =>
-      isReported ? addTickReport(scan, report, new Date()) : removeTickReport(scan, report),
-    );
-  }
-  await tickTrackStore.saveItems([updatedTrack]);
+export function reportSign(track: TickTrack, sign: TickSign): Promise<void> {
+  const now = new Date();
+  return saveTrackAndScan(addReport(addCheckIn(track, now), sign, now));
+}
+
+export function withdrawSign(track: TickTrack, sign: TickSign): Promise<void> {
+  return saveTrackAndScan(withdrawReport(track, sign));
 }
 
 export function endTrack(track: TickTrack): Promise<void> {
@@ -64,4 +54,10 @@ export function resumeTrack(track: TickTrack): Promise<void> {
 
 export function deleteTrack(track: TickTrack): Promise<void> {
   return tickTrackStore.deleteItems([track.id]);
+}
+
+/** The scan is written first, so that a failed write cannot leave it below the track's level. */
+async function saveTrackAndScan(track: TickTrack): Promise<void> {
+  if (track.scanId) await updateScan(track.scanId, (scan) => applyTrackReports(scan, track));
+  await tickTrackStore.saveItems([track]);
 }

@@ -7,12 +7,12 @@ import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
 import { TextButton } from '@/components/ui/TextButton';
 import { getOpenReasons } from '@/domain/scanChain';
 import { useAction } from '@/hooks/useAction';
-import { markChainReviewed, reopenChainWarnings } from '@/stores/actions/clinicianReview';
+import { setChainReviewed } from '@/stores/actions/clinicianReview';
 import type { ScanChain } from '@/types/scan';
 
 /** Marks the chain's open warnings as seen by a clinician, or reopens them. */
 export function ClinicianReviewButton({ chain }: { chain: ScanChain }): ReactElement | null {
-  const reopenWarnings = useAction(() => reopenChainWarnings(chain));
+  const reopenWarnings = useAction(() => setChainReviewed(chain, false));
 
   if (getOpenReasons(chain).length > 0) {
     return (
@@ -20,7 +20,7 @@ export function ClinicianReviewButton({ chain }: { chain: ScanChain }): ReactEle
         title="Has a clinician seen it?"
         message="Confirm only if a doctor or nurse has looked at this. The warning stays in the timeline, and any new warning will still show."
         confirmLabel="Yes, it was seen"
-        onConfirm={() => markChainReviewed(chain)}
+        onConfirm={() => setChainReviewed(chain, true)}
       >
         {(requestConfirmation) => (
           <Button

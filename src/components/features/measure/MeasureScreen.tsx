@@ -35,8 +35,8 @@ export function MeasureScreen({ scan }: ScanInChain): ReactElement {
   useAnnouncement(width);
 
   async function saveAndClose(value?: Measurement): Promise<void> {
-    editor.clearHasChanges();
     await saveMeasurement(scan, value);
+    editor.clearHasChanges();
     goBack();
   }
   const save = useAction(saveAndClose);

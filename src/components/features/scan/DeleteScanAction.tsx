@@ -26,7 +26,7 @@ export function DeleteScanAction({
   const sentences = [
     'The photo and its answers are deleted from this phone and from our server.',
     followUpCount > 0 && `This includes ${formatCount(followUpCount, 'follow-up')}.`,
-    track && 'Its tick track and reminders are removed too.',
+    track && scan.status === 'done' && 'Its tick track and reminders are removed too.',
     'This can’t be undone.',
   ];
 

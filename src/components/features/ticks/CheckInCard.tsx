@@ -9,10 +9,11 @@ import { Divider } from '@/components/ui/Divider';
 import { BulletItem } from '@/components/ui/IconText';
 import { SelectionRow } from '@/components/ui/SelectionRow';
 import { Text } from '@/components/ui/Text';
+import { getOpenSigns } from '@/domain/tickReports';
 import { isCheckedToday } from '@/domain/tickTrack';
 import { useAction } from '@/hooks/useAction';
-import { recordCheckIn, setTrackReport } from '@/stores/actions/tickTracks';
-import type { TickReport, TickTrack } from '@/types/tickTrack';
+import { recordCheckIn, reportSign, withdrawSign } from '@/stores/actions/tickTracks';
+import type { TickSign, TickTrack } from '@/types/tickTrack';
 
 export function CheckInCard({ track, now }: { track: TickTrack; now: Date }): ReactElement {
   const checkIn = useAction(() => recordCheckIn(track));
@@ -24,11 +25,11 @@ export function CheckInCard({ track, now }: { track: TickTrack; now: Date }): Re
         </Text>
         <ReportRow
           track={track}
-          report="rashRingReported"
+          sign="tick_ring_reported"
           label="Expanding ring or growing patch"
         />
         <Divider />
-        <ReportRow track={track} report="feverReported" label="Fever" />
+        <ReportRow track={track} sign="tick_fever_reported" label="Fever" />
       </View>
       {isCheckedToday(track, now) ? (
         <BulletItem icon={Check}>Today’s check is recorded.</BulletItem>
@@ -41,26 +42,27 @@ export function CheckInCard({ track, now }: { track: TickTrack; now: Date }): Re
 
 interface ReportRowProps {
   track: TickTrack;
-  report: TickReport;
+  sign: TickSign;
   label: string;
 }
 
 /** Reporting takes one tap. Withdrawing needs a confirmation, because it removes a warning. */
-function ReportRow({ track, report, label }: ReportRowProps): ReactElement {
-  const addReport = useAction(() => setTrackReport(track, report, true));
+function ReportRow({ track, sign, label }: ReportRowProps): ReactElement {
+  const addReport = useAction(() => reportSign(track, sign));
+  const isReported = getOpenSigns(track).includes(sign);
   return (
     <ConfirmedAction
       title="Remove this report?"
       message="Remove it only if it was a mistake or a clinician has seen it. A fever or rash that has passed still needs a doctor."
       confirmLabel="Yes, remove it"
-      onConfirm={() => setTrackReport(track, report, false)}
+      onConfirm={() => withdrawSign(track, sign)}
     >
       {(requestWithdrawal) => (
         <SelectionRow
           role="checkbox"
           label={label}
-          isSelected={track[report]}
-          onPress={track[report] ? requestWithdrawal : addReport.run}
+          isSelected={isReported}
+          onPress={isReported ? requestWithdrawal : addReport.run}
         />
       )}
     </ConfirmedAction>

@@ -20,7 +20,8 @@ export function EditTrackScreen(): ReactElement {
       submitLabel="Save changes"
       initialDetails={track}
       hasScan={track.scanId !== null}
-      onSave={(details) => editTrack(track, details).then(goBack)}
+      onSave={(details) => editTrack(track, details).then(() => track.id)}
+      onSaved={goBack}
     />
   );
 }

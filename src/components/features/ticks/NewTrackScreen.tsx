@@ -6,7 +6,6 @@ import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useNow } from '@/hooks/useNow';
 import { useRouteScan } from '@/hooks/useScans';
 import { startTrack } from '@/stores/actions/tickTracks';
-import type { TickTrackDetails } from '@/types/tickTrack';
 
 import { TrackForm } from './TrackForm';
 
@@ -16,8 +15,7 @@ export function NewTrackScreen(): ReactElement {
   const scan = useRouteScan()?.chain[0];
   const { requestPermission } = useNotificationPermission();
 
-  async function saveTrack(details: TickTrackDetails): Promise<void> {
-    const trackId = await startTrack(scan?.id ?? null, details);
+  function openNewTrack(trackId: string): void {
     requestPermission();
     router.replace(`/tracks/${trackId}`);
   }
@@ -28,7 +26,8 @@ export function NewTrackScreen(): ReactElement {
       submitLabel="Start tracking"
       initialDetails={getInitialTrackDetails(scan, now)}
       hasScan={scan !== undefined}
-      onSave={saveTrack}
+      onSave={(details) => startTrack(scan?.id ?? null, details)}
+      onSaved={openNewTrack}
     />
   );
 }

@@ -25,17 +25,12 @@ interface TrackActionsProps {
 
 export function TrackActions({ track, chain }: TrackActionsProps): ReactElement {
   const router = useRouter();
-  const { startTrackScan } = useScanNavigation();
+  const { openChain, startTrackScan } = useScanNavigation();
   const resume = useAction(() => resumeTrack(track));
   return (
     <Row gap={8} align="stretch" canWrap>
       {chain ? (
-        <Button
-          {...TILE_PROPS}
-          label="Photos"
-          icon={Images}
-          onPress={() => router.navigate(`/scan/${chain[0].id}`)}
-        />
+        <Button {...TILE_PROPS} label="Photos" icon={Images} onPress={() => openChain(chain)} />
       ) : (
         <Button
           {...TILE_PROPS}

@@ -25,7 +25,9 @@ interface TrackFormProps {
   initialDetails: TickTrackDetails;
   /** A track that belongs to a scan takes its person and body site from that scan. */
   hasScan: boolean;
-  onSave: (details: TickTrackDetails) => Promise<void>;
+  /** Resolves to the track's id. */
+  onSave: (details: TickTrackDetails) => Promise<string>;
+  onSaved: (trackId: string) => void;
 }
 
 export function TrackForm({
@@ -34,14 +36,16 @@ export function TrackForm({
   initialDetails,
   hasScan,
   onSave,
+  onSaved,
 }: TrackFormProps): ReactElement {
   const now = useNow();
   const [details, setDetails] = useState(initialDetails);
   const [hasChanges, setHasChanges] = useState(false);
   const dateError = validateTrackDates(details, now);
-  const save = useAction(() => {
+  const save = useAction(async () => {
+    const trackId = await onSave(details);
     setHasChanges(false);
-    return onSave(details);
+    onSaved(trackId);
   });
 
   function updateDetails(changes: Partial<TickTrackDetails>): void {
