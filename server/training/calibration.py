@@ -1,18 +1,13 @@
 """Fitting of the temperature, the `other` offset and the referral threshold on held-out photos."""
 
-from collections.abc import Callable
 from dataclasses import replace
-from functools import partial
 from itertools import product
-from math import log
 
 import numpy as np
 
 from classifier.preprocessing import FloatArray
-from classifier.ranking import rank_culprits
-from classifier.scores import REFERRAL_INDEX, Calibration, CulpritProbabilities, calibrate_logits
+from classifier.scores import REFERRAL_INDEX, Calibration, calibrate_logits
 from classifier.triage import find_photo_reasons
-from classifier.types import CulpritCode
 from training.dataset import Photo
 
 # An assumption: `other` is half of the dataset, but people open the app for a suspected bite.
@@ -29,39 +24,20 @@ def fit_calibration(photos: list[Photo], logits: FloatArray) -> Calibration:
         Calibration(temperature, offset, np.inf, NO_SKIN_LOGIT_THRESHOLD)
         for temperature, offset in product(TEMPERATURES, OTHER_LOGIT_OFFSETS)
     ]
-    compute_mean = partial(_compute_mean_in_use, photos, logits)
-    best = min(candidates, key=lambda candidate: compute_mean(candidate, _get_log_loss))
-    # The app acts on the top confidence, so the temperature matches its mean to the accuracy.
-    candidates = [replace(best, temperature=temperature) for temperature in TEMPERATURES]
-    best = min(candidates, key=lambda candidate: abs(compute_mean(candidate, _get_overconfidence)))
+    best = min(candidates, key=lambda candidate: _compute_log_loss(photos, logits, candidate))
     return replace(best, referral_logit_threshold=_find_referral_threshold(photos, logits, best))
 
 
-def _get_log_loss(probabilities: CulpritProbabilities, label: CulpritCode) -> float:
-    return -log(probabilities[label])
-
-
-def _get_overconfidence(probabilities: CulpritProbabilities, label: CulpritCode) -> float:
-    top_culprit = rank_culprits(probabilities)[0]
-    return top_culprit.confidence - (top_culprit.culprit_code is label)
-
-
-def _compute_mean_in_use(
-    photos: list[Photo],
-    logits: FloatArray,
-    calibration: Calibration,
-    get_metric: Callable[[CulpritProbabilities, CulpritCode], float],
-) -> float:
-    """Average a metric with the `other` photos weighted to `OTHER_SHARE_IN_USE`."""
-    values = np.array(
+def _compute_log_loss(photos: list[Photo], logits: FloatArray, calibration: Calibration) -> float:
+    losses = -np.log(
         [
-            get_metric(calibrate_logits(row, calibration).culprit_probabilities, photo.culprit_code)
+            calibrate_logits(row, calibration).culprit_probabilities[photo.culprit_code]
             for photo, row in zip(photos, logits, strict=True)
         ]
     )
     is_named = np.array([photo.is_named_culprit for photo in photos])
-    named_mean, other_mean = values[is_named].mean(), values[~is_named].mean()
-    return float((1 - OTHER_SHARE_IN_USE) * named_mean + OTHER_SHARE_IN_USE * other_mean)
+    named_loss, other_loss = losses[is_named].mean(), losses[~is_named].mean()
+    return float((1 - OTHER_SHARE_IN_USE) * named_loss + OTHER_SHARE_IN_USE * other_loss)
 
 
 def _find_referral_threshold(
