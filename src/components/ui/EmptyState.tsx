@@ -20,6 +20,7 @@ interface EmptyStateProps {
   icon?: LucideIcon;
   renderImage?: (imageSize: number) => ReactNode;
   preferredImageSize?: number;
+  hasImage?: boolean;
 }
 
 /** A centered image, heading and message, for empty, error and success states. */
@@ -29,6 +30,7 @@ export function EmptyState({
   icon,
   renderImage,
   preferredImageSize = 238,
+  hasImage = true,
 }: EmptyStateProps): ReactElement {
   const imageSize = useHeroSize(preferredImageSize);
   const isCompact = useIsCompactLayout();
@@ -41,7 +43,11 @@ export function EmptyState({
   );
   return (
     <Column gap={10} justify="center" style={styles.container}>
-      <ConcentricRings size={imageSize}>{renderImage?.(imageSize) ?? defaultImage}</ConcentricRings>
+      {hasImage && (
+        <ConcentricRings size={imageSize}>
+          {renderImage?.(imageSize) ?? defaultImage}
+        </ConcentricRings>
+      )}
       <Heading variant={isCompact ? 'section' : 'heading'} isCentered>
         {title}
       </Heading>

@@ -59,6 +59,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     gap: 6,
     paddingHorizontal: 6,
     borderRadius: 15,
+    borderWidth: 1,
+    borderColor: colors.progressTrack,
   },
-  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+  selected: { borderColor: colors.teal, backgroundColor: colors.card, boxShadow: shadows.card },
 }));

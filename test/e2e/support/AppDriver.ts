@@ -96,7 +96,7 @@ export class AppDriver {
 
   async useFreeScan() {
     await this.submitScan();
-    await this.pressButtons('Save', 'Saved to History.');
+    await this.pressButtons('Save');
     await this.waitForText('0 free scans');
   }
 

@@ -17,6 +17,7 @@ import { getOpenReasons } from '@/domain/scanChain';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScanAccess } from '@/hooks/useEntitlement';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useNow } from '@/hooks/useNow';
 import type { ScanInChain } from '@/hooks/useScans';
 
@@ -34,6 +35,7 @@ export function UnsentScanState({
 }: ScanInChain & { onSend: () => void }): ReactElement {
   const goBack = useGoBack();
   const now = useNow();
+  const isCompact = useIsCompactLayout();
   const access = useScanAccess();
   const { isConnected = false } = useNetworkState();
   const { title, message, recoveryAction } = getUnsentScanText(scan.failure, {
@@ -79,6 +81,7 @@ export function UnsentScanState({
         title={title}
         message={message}
         preferredImageSize={reasons.length > 0 ? 180 : undefined}
+        hasImage={reasons.length === 0 || !isCompact}
         renderImage={renderImage}
       />
     </Screen>
