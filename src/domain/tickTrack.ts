@@ -37,6 +37,10 @@ export function createTickTrack(
   };
 }
 
+export function findChainTrack(tracks: TickTrack[], chainId: string): TickTrack | undefined {
+  return tracks.find((track) => track.scanId === chainId);
+}
+
 export function getInitialTrackDetails(scan: Scan | undefined, now: Date): TickTrackDetails {
   return {
     personLabel: scan?.personLabel ?? null,

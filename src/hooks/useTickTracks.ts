@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { sortTracks } from '@/domain/tickTrack';
+import { findChainTrack, sortTracks } from '@/domain/tickTrack';
 import { tickTrackStore } from '@/stores/tickTrackStore';
 import type { TickTrack } from '@/types/tickTrack';
 
@@ -15,5 +15,5 @@ export function useTickTrack(trackId: string | undefined): TickTrack | undefined
 }
 
 export function useChainTrack(chainId: string): TickTrack | undefined {
-  return useTickTracks().find((track) => track.scanId === chainId);
+  return findChainTrack(useTickTracks(), chainId);
 }

@@ -26,6 +26,7 @@ import { getNoticedAt } from '@/domain/hours';
 import { isUnclear } from '@/domain/ranking';
 import { getChainStatus, getLatestScan, getOpenWarnings, getEntryStatus } from '@/domain/scanChain';
 import { getSizeChartLayout, hasSizeChart } from '@/domain/sizeChart';
+import { findChainTrack } from '@/domain/tickTrack';
 import type { Scan, ScanChain } from '@/types/scan';
 import type { Settings } from '@/types/settings';
 import type { TickTrack } from '@/types/tickTrack';
@@ -49,7 +50,7 @@ export function renderReport(
   photosByScanId: ReadonlyMap<string, string>,
 ): string {
   const [firstScan] = chain;
-  const track = tracks.find(({ scanId }) => scanId === firstScan.id);
+  const track = findChainTrack(tracks, firstScan.id);
   const status = getChainStatus(chain);
   const warnings = getOpenWarnings(chain);
   // A long report repeats these photos on its first page.

@@ -10,7 +10,7 @@ import {
   remoteDeletionStore,
 } from '../remoteDeletionStore';
 import { cancelUpload } from '../uploadStore';
-import { getStoredKeys, getStoredScanIds, loadStoredData } from './loadStoredData';
+import { extractScanIds, getStoredKeys, loadStoredData } from './loadStoredData';
 
 const RETAINED_KEYS = [entitlementStore.key, remoteDeletionStore.key];
 
@@ -21,7 +21,7 @@ export async function deleteAllData({
   scanApi,
 }: Services): Promise<void> {
   const keys = excludeItems(await getStoredKeys(), RETAINED_KEYS);
-  const scanIds = await getStoredScanIds();
+  const scanIds = extractScanIds(keys);
 
   await cancelUpload(scanIds);
   await fileStorage.deleteAllPhotos();

@@ -3,7 +3,7 @@ import type { Services } from '@/types/services';
 import { draftStore } from '../draftStore';
 import { enqueueRemoteDeletions, flushRemoteDeletions } from '../remoteDeletionStore';
 import { scanStore } from '../scanStore';
-import { findChainTrack, tickTrackStore } from '../tickTrackStore';
+import { getChainTrack, tickTrackStore } from '../tickTrackStore';
 import { cancelUpload } from '../uploadStore';
 
 /**
@@ -33,7 +33,7 @@ export async function deleteScan(
 
 /** A track can start only from a result, so the track of an unfinished scan predates it and stays. */
 async function releaseTrack(scanId: string): Promise<void> {
-  const track = findChainTrack(scanId);
+  const track = getChainTrack(scanId);
   if (!track) return;
 
   if (scanStore.getItem(scanId)?.status === 'done') await tickTrackStore.deleteItems([track.id]);

@@ -7,7 +7,7 @@ import type { FileStorage, Services } from '@/types/services';
 import type { TickTrack } from '@/types/tickTrack';
 
 import { draftStore, resetDraft } from '../draftStore';
-import { findChainTrack } from '../tickTrackStore';
+import { getChainTrack } from '../tickTrackStore';
 
 export function startTrackDraft({ id, personLabel, bodySite }: TickTrack): void {
   resetDraft({ answers: { ...EMPTY_ANSWERS, personLabel, bodySite }, trackId: id });
@@ -32,7 +32,7 @@ export function startEditDraft(fileStorage: FileStorage, scan: Scan): void {
     photo: fileStorage.hasPhoto(scan.imageLocalUri) ? photo : null,
     answers: getCurrentAnswers(scan, new Date()),
     parentScanId: scan.parentScanId,
-    trackId: findChainTrack(scan.id)?.id ?? null,
+    trackId: getChainTrack(scan.id)?.id ?? null,
     savedScanId: scan.id,
   });
 }

@@ -21,8 +21,8 @@ export async function getStoredKeys(): Promise<string[]> {
 }
 
 /** Includes the ids of unreadable records, which the scan store omits. */
-export async function getStoredScanIds(): Promise<string[]> {
-  return (await getStoredKeys())
+export function extractScanIds(storedKeys: string[]): string[] {
+  return storedKeys
     .filter((key) => key.startsWith(scanStore.keyPrefix))
     .map((key) => key.slice(scanStore.keyPrefix.length));
 }

@@ -4,7 +4,7 @@ import { isPossibleTickBite } from '@/domain/tickTriage';
 import type { Measurement, Scan } from '@/types/scan';
 
 import { getChainScans, scanStore } from '../scanStore';
-import { findChainTrack } from '../tickTrackStore';
+import { getChainTrack } from '../tickTrackStore';
 
 /** Sets or removes a measurement, and stores the chain's new triage in the same write. */
 export function saveMeasurement(scan: Scan, measurement: Measurement | undefined): Promise<void> {
@@ -20,6 +20,6 @@ export function reapplyMeasurementRules(chainId: string): Promise<void> {
 }
 
 function saveWithMeasurementRules(chainId: string, scans: Scan[]): Promise<void> {
-  const isTickBite = isPossibleTickBite(scans, findChainTrack(chainId));
+  const isTickBite = isPossibleTickBite(scans, getChainTrack(chainId));
   return scanStore.saveItems(applyMeasurementRules(scans, isTickBite));
 }
