@@ -1,5 +1,6 @@
 """Stateless processes behind a TLS proxy. A variable without a default is required."""
 
+import redis
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *  # noqa: F403
@@ -55,10 +56,12 @@ REDIS_TIMEOUTS = {
     "socket_connect_timeout": SERVICE_TIMEOUT_SECONDS,
     "socket_timeout": SERVICE_TIMEOUT_SECONDS,
 }
+# A write to a closed socket succeeds, so an idle connection is pinged and reopened before its use.
+REDIS_RECONNECTION = {"health_check_interval": 1, "retry_on_error": [redis.ConnectionError]}
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS}]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS, **REDIS_RECONNECTION}]},
     }
 }
 RATE_LIMIT_STORAGE_URL = REDIS_URL

@@ -1,10 +1,12 @@
 """`ApiClient` times out after 25 s, so every test here also requires an answer within that."""
 
 import signal
+import time
 from contextlib import contextmanager
 
 import httpx
 import pytest
+import redis
 
 from tests.integration.support import (
     assert_cleanup_empties_bucket,
@@ -74,6 +76,14 @@ def block_running_task(deployment, database):
         yield
 
 
+def close_idle_subscriber_connections(deployment, idle_seconds):
+    time.sleep(idle_seconds)
+    with redis.from_url(deployment.environment["REDIS_URL"]) as redis_client:
+        for connection in redis_client.client_list():
+            if connection["cmd"] == "unsubscribe":
+                redis_client.client_kill(connection["addr"])
+
+
 def test_task_of_a_killed_pool_process_is_run_again(
     deployment, database, queued_request, assert_recovery
 ):
@@ -104,6 +114,14 @@ def test_service_outage_ends_in_a_503(
 
     assert [get_error(response) for response in responses] == [(503, "unavailable")] * 2
     assert_recovery()
+
+
+def test_concurrent_scans_succeed_after_redis_closes_idle_subscribers(deployment, client, executor):
+    close_idle_subscriber_connections(deployment, idle_seconds=2)
+
+    responses = executor.map(client.post_scan, [BITE_PHOTO] * 16)
+
+    assert [response.status_code for response in responses] == [200] * 16
 
 
 def test_cancelled_requests_do_not_exhaust_the_server(
